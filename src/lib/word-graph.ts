@@ -1,0 +1,103 @@
+import { SPELLINGS } from '@/data/spellings';
+
+import { CLAUSE_END, isPunctuation, SENTENCE_END, splitTokens } from './text-tokens';
+
+/** The word that any digit run is also read as. */
+const ANY_NUMBER = 'anynumber';
+const MAX_WORD_LENGTH = 16;
+const DIGIT_LETTERS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't' };
+const DIGIT_OR_TRIPLED_LETTER = /[0-9]|([a-z])\1\1/;
+
+/** A position between two words. A text is a chain of nodes with alternative readings as edges. */
+export interface WordNode {
+  /** Index of the token that the outgoing edges start at. */
+  tokenIndex: number;
+  edges: WordEdge[];
+  /** Nodes reached by skipping a filler word or a comma. */
+  skipTargets: WordNode[];
+}
+
+interface WordEdge {
+  word: string;
+  target: WordNode;
+}
+
+export interface WordGraph {
+  tokens: string[];
+  /** Every node. `nodes[i]` precedes `tokens[i]`; nodes inside an expansion follow those. */
+  nodes: WordNode[];
+}
+
+/** Maps a variant spelling, without separators, to the word sequences that it stands for. */
+const EXPANSIONS = indexVariants(SPELLINGS.variants);
+const FILLER_WORDS = new Set([CLAUSE_END, ...SPELLINGS.fillerWords.map(joinLetters)]);
+
+/**
+ * Builds every reading of `text`. Adjacent tokens are also read as one word, so a separator has the
+ * same effect inside a word ("sui-cide") as between words ("kill-myself").
+ */
+export function createWordGraph(text: string): WordGraph {
+  const tokens = splitTokens(text);
+  const nodes = [...tokens, SENTENCE_END].map((_, tokenIndex) => createNode(tokenIndex));
+
+  function addEdge(source: WordNode, word: string, target: WordNode): void {
+    source.edges.push({ word, target });
+    if (FILLER_WORDS.has(word)) source.skipTargets.push(target);
+  }
+
+  function addReading(source: WordNode, word: string, target: WordNode): void {
+    addEdge(source, word, target);
+    EXPANSIONS.get(word)?.forEach((words) => {
+      let node = source;
+      words.forEach((expandedWord, wordIndex) => {
+        const nextNode = wordIndex === words.length - 1 ? target : createNode(source.tokenIndex);
+        if (nextNode !== target) nodes.push(nextNode);
+        addEdge(node, expandedWord, nextNode);
+        node = nextNode;
+      });
+    });
+  }
+
+  tokens.forEach((firstToken, startIndex) => {
+    const source = nodes[startIndex]!;
+    if (isPunctuation(firstToken)) return addEdge(source, firstToken, nodes[startIndex + 1]!);
+
+    let word = '';
+    const endIndex = Math.min(tokens.length, startIndex + 2 * MAX_WORD_LENGTH);
+    for (let index = startIndex; index < endIndex; index++) {
+      const token = tokens[index]!;
+      if (isPunctuation(token)) continue;
+      word += token;
+      if (index > startIndex && word.length > MAX_WORD_LENGTH) break;
+      for (const reading of listReadings(word)) addReading(source, reading, nodes[index + 1]!);
+    }
+  });
+  return { tokens, nodes };
+}
+
+/** Returns `word` with its readings as a number, leetspeak ("k1ll") or stretched word ("dieee"). */
+function listReadings(word: string): string[] {
+  if (!DIGIT_OR_TRIPLED_LETTER.test(word)) return [word];
+  if (/^[0-9]+$/.test(word)) return [word, ANY_NUMBER];
+  const letters = word.replace(/[0-9]/g, (digit) => DIGIT_LETTERS[digit] ?? digit);
+  return [letters.replace(/(.)\1{2,}/g, '$1'), letters.replace(/(.)\1{2,}/g, '$1$1')];
+}
+
+function indexVariants(variantsBySpelling: Record<string, string[]>): Map<string, string[][]> {
+  const expansions = new Map<string, string[][]>();
+  for (const [standardSpelling, variants] of Object.entries(variantsBySpelling)) {
+    const words = splitTokens(standardSpelling);
+    for (const key of variants.map(joinLetters)) {
+      expansions.set(key, [...(expansions.get(key) ?? []), words]);
+    }
+  }
+  return expansions;
+}
+
+function createNode(tokenIndex: number): WordNode {
+  return { tokenIndex, edges: [], skipTargets: [] };
+}
+
+function joinLetters(text: string): string {
+  return splitTokens(text).join('');
+}
