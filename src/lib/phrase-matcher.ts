@@ -18,6 +18,13 @@ export function containsPhrase(graph: WordGraph, index: PhraseIndex): boolean {
   return findMatches(graph, index).length > 0;
 }
 
+/** Returns the tokens of each match of `index` in `graph`, joined by spaces. */
+export function listMatchedTexts(graph: WordGraph, index: PhraseIndex): string[] {
+  return findMatches(graph, index).map(({ startIndex, endIndex }) =>
+    graph.tokens.slice(startIndex, endIndex).join(' '),
+  );
+}
+
 /** Removes from `graph` the words that a phrase of `exceptions` covers. Other words still match. */
 export function removeExceptions(graph: WordGraph, exceptions: PhraseIndex): void {
   const isCovered = graph.tokens.map(() => false);
