@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns the browser that Playwright drives: `CHROMIUM_PATH`, or the first match on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH: configuredPath, PATH: searchPath = '' } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
   if (configuredPath) {
     if (!existsSync(configuredPath)) {
       throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist.`);
@@ -13,7 +13,7 @@ export function findChromium(): string {
     return configuredPath;
   }
 
-  const directories = searchPath.split(path.delimiter);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.resolve(directory, name)),
   ).find(existsSync);

@@ -38,7 +38,7 @@ export const LICENCES: readonly LicenceNotice[] = [
   ...createNotices(['Cinzel'], 'OFL-1.1', '2020 The Cinzel Project Authors'),
   ...createNotices(['Cormorant Garamond'], 'OFL-1.1', '2015 the Cormorant Project Authors'),
   ...createNotices(['Noto Sans'], 'OFL-1.1', '2022 The Noto Project Authors'),
-  ...createNotices(['Phosphor Icons'], 'MIT', '2023 Phosphor Icons'),
+  ...createNotices(['Phosphor Icons'], 'MIT', '2022 Phosphor Icons'),
 
   // Compiled into llama.rn.
   ...createNotices(['llama.cpp'], 'MIT', '2023-2024 The ggml authors'),
