@@ -5,6 +5,7 @@ import { chromium } from '@playwright/test';
 
 import { findChromium } from './find-chromium';
 import { createSvg, drawBackground, drawFeather, drawMedallion } from './icon-artwork';
+import { runScript } from './run-script';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const GOLD = '#C69C4D';
@@ -51,4 +52,4 @@ async function renderIcons(): Promise<void> {
   }
 }
 
-void renderIcons();
+runScript(renderIcons);
