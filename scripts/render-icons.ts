@@ -3,14 +3,15 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { PALETTES } from '../src/theme/colors';
 import { findChromium } from './find-chromium';
 import { createSvg, drawBackground, drawFeather, drawMedallion } from './icon-artwork';
 import { runScript } from './run-script';
 
 const OUTPUT_DIRECTORY = 'assets/images';
-const GOLD = '#C69C4D';
-const BROWN = '#7A4D24';
-const BACKGROUND = drawBackground('#332B1C', '#141618');
+const GOLD = PALETTES.dark.primary;
+const BROWN = PALETTES.light.primary;
+const BACKGROUND = drawBackground('#332B1C', PALETTES.dark.background);
 
 /** Android guarantees only a circle of 66 dp on an adaptive icon's 108 dp canvas. */
 const ADAPTIVE_ICON_SCALE = 0.56;
