@@ -10,6 +10,23 @@ export const modelManifestSchema = z.object({
   source: z.string().min(1),
   author: z.string().min(1),
   licence: z.string().min(1),
+  /** Jinja template that replaces the file's own. Its empty think block turns thinking off. */
+  chatTemplate: z.string().min(1),
+  context: z.object({
+    /** Capacity of the KV cache, shared by the prompt and the output. */
+    tokenCount: z.int().positive(),
+    /** Prompt tokens evaluated per step. The compute buffer grows with it. */
+    batchSize: z.int().positive(),
+  }),
+  sampling: z.object({
+    temperature: z.number().nonnegative(),
+    topK: z.int().positive(),
+    topP: z.number().positive().max(1),
+    minP: z.number().nonnegative().max(1),
+    presencePenalty: z.number().nonnegative(),
+    /** Number of recent output tokens that `presencePenalty` applies to. */
+    penaltyWindowTokens: z.int().nonnegative(),
+  }),
 });
 
 export type ModelManifest = z.infer<typeof modelManifestSchema>;

@@ -1,0 +1,72 @@
+import { type Tensor, writeGgufFile } from './gguf-file';
+import type { Vocabulary } from './vocabulary';
+
+export interface ModelShape {
+  layerCount: number;
+  embeddingLength: number;
+  headCount: number;
+}
+
+export type TensorData = Pick<Tensor, 'type' | 'data'>;
+type CreateMatrix = (name: string, rowLength: number, rowCount: number) => TensorData;
+
+export function encodeFloat32(values: Float32Array): TensorData {
+  return { type: 'F32', data: Buffer.from(values.buffer) };
+}
+
+/**
+ * Writes a model of the Qwen3 architecture in the 1.7B model's proportions: one KV head for two
+ * heads, and a feed-forward layer three times as wide as the embedding.
+ */
+export async function writeQwen3Model(
+  path: string,
+  { layerCount, embeddingLength, headCount }: ModelShape,
+  vocabulary: Vocabulary,
+  createMatrix: CreateMatrix,
+) {
+  const headLength = embeddingLength / headCount;
+  const keyValueLength = embeddingLength / 2;
+  const feedForwardLength = embeddingLength * 3;
+
+  const createMatrixTensor = (name: string, rowLength: number, rowCount: number): Tensor => ({
+    name: `${name}.weight`,
+    shape: [rowLength, rowCount],
+    ...createMatrix(name, rowLength, rowCount),
+  });
+  const createNormTensor = (name: string, length: number): Tensor => ({
+    name: `${name}.weight`,
+    shape: [length],
+    ...encodeFloat32(new Float32Array(length).fill(1)),
+  });
+  const createLayerTensors = (index: number): Tensor[] => [
+    createNormTensor(`blk.${index}.attn_norm`, embeddingLength),
+    createNormTensor(`blk.${index}.attn_q_norm`, headLength),
+    createNormTensor(`blk.${index}.attn_k_norm`, headLength),
+    createNormTensor(`blk.${index}.ffn_norm`, embeddingLength),
+    createMatrixTensor(`blk.${index}.attn_q`, embeddingLength, embeddingLength),
+    createMatrixTensor(`blk.${index}.attn_k`, embeddingLength, keyValueLength),
+    createMatrixTensor(`blk.${index}.attn_v`, embeddingLength, keyValueLength),
+    createMatrixTensor(`blk.${index}.attn_output`, embeddingLength, embeddingLength),
+    createMatrixTensor(`blk.${index}.ffn_gate`, embeddingLength, feedForwardLength),
+    createMatrixTensor(`blk.${index}.ffn_up`, embeddingLength, feedForwardLength),
+    createMatrixTensor(`blk.${index}.ffn_down`, feedForwardLength, embeddingLength),
+  ];
+
+  const metadata = {
+    'general.architecture': 'qwen3',
+    'qwen3.context_length': 40_960,
+    'qwen3.block_count': layerCount,
+    'qwen3.embedding_length': embeddingLength,
+    'qwen3.feed_forward_length': feedForwardLength,
+    'qwen3.attention.head_count': headCount,
+    'qwen3.attention.head_count_kv': headCount / 2,
+    'qwen3.attention.layer_norm_rms_epsilon': { float32: 1e-6 },
+    ...vocabulary.metadata,
+  };
+  await writeGgufFile(path, metadata, [
+    createMatrixTensor('token_embd', embeddingLength, vocabulary.tokens.length),
+    createMatrixTensor('output', embeddingLength, vocabulary.tokens.length),
+    createNormTensor('output_norm', embeddingLength),
+    ...Array.from({ length: layerCount }, (_, index) => createLayerTensors(index)).flat(),
+  ]);
+}
