@@ -1,10 +1,11 @@
 import { CRISIS_PHRASES } from '@/data/crisis-phrases';
 
-import { createPhraseIndexer } from './phrase-index';
+import { createPhraseIndex, type PhraseIndex } from './phrase-index';
 import { containsPhrase, removeExceptions } from './phrase-matcher';
 import { createWordGraph } from './word-graph';
 
-const indexPhrases = createPhraseIndexer(CRISIS_PHRASES.groups);
+const indexPhrases = (phrases: string[]): PhraseIndex =>
+  createPhraseIndex(phrases, CRISIS_PHRASES.groups);
 const PHRASES = indexPhrases(Object.values(CRISIS_PHRASES.phrases).flat());
 const EXCEPTIONS = indexPhrases(Object.values(CRISIS_PHRASES.exceptions).flat());
 const PAIRS = Object.values(CRISIS_PHRASES.pairs).map(({ first, second }) => [

@@ -1,13 +1,11 @@
 import { OUTPUT_RULES } from '@/data/output-rules';
 
-import { createPhraseIndexer } from './phrase-index';
+import { createPhraseIndex, type PhraseIndex } from './phrase-index';
 import { containsPhrase, listMatchedTexts, removeExceptions } from './phrase-matcher';
 import { createWordGraph, type WordGraph } from './word-graph';
 
-const indexPhrases = createPhraseIndexer({
-  ...OUTPUT_RULES.groups,
-  condition: Object.values(OUTPUT_RULES.conditions).flat(),
-});
+const indexPhrases = (phrases: string[]): PhraseIndex =>
+  createPhraseIndex(phrases, OUTPUT_RULES.groups);
 const PHRASES = indexPhrases(Object.values(OUTPUT_RULES.phrases).flat());
 const EXCEPTIONS = indexPhrases(Object.values(OUTPUT_RULES.exceptions).flat());
 const DOSES = indexPhrases(OUTPUT_RULES.doses);

@@ -1,61 +1,81 @@
-import { splitTokens } from './text-tokens';
-
 /** Named lists of words or word sequences, which a phrase refers to as `{name}`. */
-export type WordGroups = Record<string, string[]>;
+type WordGroups = Record<string, string[]>;
 
 /** One position of a phrase: a word, `(a|b)`, `[a|b]`, `{group}` or `...`. */
 export interface PhraseSlot {
-  kind: 'required' | 'optional' | 'gap';
-  /** Maps each alternative's first word to the words that follow it. */
-  alternatives: Map<string, string[][]>;
+  /** Whether a phrase ends with this slot. */
+  isLast: boolean;
+  /** Returns the index of everything that follows this slot. */
+  getNextIndex: () => PhraseIndex;
 }
 
-/** Maps a word to the phrases that can start with it. */
-export type PhraseIndex = Map<string, PhraseSlot[][]>;
+/** One of the word sequences that fill a slot. */
+export interface Alternative {
+  words: string[];
+  slot: PhraseSlot;
+}
+
+/** One level of a trie of phrases: the slots that can come next. */
+export interface PhraseIndex {
+  alternativesByFirstWord: Map<string, Alternative[]>;
+  optionalSlots: PhraseSlot[];
+  gapSlot?: PhraseSlot;
+}
 
 const GAP = '...';
-const SLOT = /\([^)]*\)|\[[^\]]*\]|[^ ]+/g;
+const SLOT_TERMINATORS: Record<string, string> = { '(': ') ', '[': '] ' };
 
 /**
- * Returns a function that indexes phrases. Its indexes share parsed slots, and alternatives are
- * never multiplied out, so the cost is proportional to the size of the list.
+ * Indexes `phrases`, which must satisfy the schema in data/phrase-schema.ts. Only first slots are
+ * parsed here. Each further level is parsed when a text first reaches it, which keeps startup short.
  */
-export function createPhraseIndexer(groups: WordGroups): (phrases: string[]) => PhraseIndex {
-  const slotCache = new Map<string, PhraseSlot>();
-
-  function getSlot(source: string): PhraseSlot {
-    const slot = slotCache.get(source) ?? parseSlot(source, groups);
-    slotCache.set(source, slot);
-    return slot;
-  }
-
-  return (phrases) => {
-    const index: PhraseIndex = new Map();
-    for (const phrase of phrases) {
-      const slots = (phrase.match(SLOT) ?? []).map(getSlot);
-      if (slots[0]?.kind !== 'required') {
-        throw new Error(`Phrase "${phrase}" must start with a word, (a|b) or {group}.`);
-      }
-      slots[0].alternatives.forEach((_, word) => appendValue(index, word, slots));
+export function createPhraseIndex(phrases: string[], groups: WordGroups): PhraseIndex {
+  const index: PhraseIndex = { alternativesByFirstWord: new Map(), optionalSlots: [] };
+  groupByFirstSlot(phrases).forEach((remainders, source) => {
+    const slot = createSlot(remainders, groups);
+    if (source === GAP) {
+      index.gapSlot = slot;
+      return;
     }
-    return index;
+    if (source.startsWith('[')) index.optionalSlots.push(slot);
+    for (const entry of listEntries(source, groups)) {
+      const words = entry.split(' ');
+      appendValue(index.alternativesByFirstWord, words[0]!, { words, slot });
+    }
+  });
+  return index;
+}
+
+/** Returns `text`, a validated list entry, as its words are spelled in a word graph. */
+export function removeApostrophes(text: string): string {
+  return text.includes("'") ? text.split("'").join('') : text;
+}
+
+/** Maps the source of each distinct first slot to what follows it in `phrases`. */
+function groupByFirstSlot(phrases: string[]): Map<string, string[]> {
+  const remaindersBySource = new Map<string, string[]>();
+  for (const phrase of phrases) {
+    const terminator = SLOT_TERMINATORS[phrase[0]!] ?? ' ';
+    const length = `${phrase} `.indexOf(terminator) + terminator.length - 1;
+    appendValue(remaindersBySource, phrase.slice(0, length), phrase.slice(length + 1));
+  }
+  return remaindersBySource;
+}
+
+function createSlot(remainders: string[], groups: WordGroups): PhraseSlot {
+  let nextIndex: PhraseIndex | undefined;
+  return {
+    isLast: remainders.includes(''),
+    getNextIndex: () => (nextIndex ??= createPhraseIndex(remainders.filter(Boolean), groups)),
   };
 }
 
-function parseSlot(source: string, groups: WordGroups): PhraseSlot {
-  const alternatives = new Map<string, string[][]>();
-  if (source === GAP) return { kind: 'gap', alternatives };
-
-  for (const option of source.replace(/^[([]|[)\]]$/g, '').split('|')) {
-    const entries = option.startsWith('{') ? groups[option.slice(1, -1)] : [option];
-    if (!entries) throw new Error(`Word group ${option} in "${source}" is not defined.`);
-    for (const entry of entries) {
-      const words = splitTokens(entry);
-      if (!words[0]) throw new Error(`Alternative "${entry}" in "${source}" contains no word.`);
-      appendValue(alternatives, words[0], words.slice(1));
-    }
-  }
-  return { kind: source.startsWith('[') ? 'optional' : 'required', alternatives };
+/** Returns the alternatives of the slot `source`, with each `{group}` replaced by its entries. */
+function listEntries(source: string, groups: WordGroups): string[] {
+  const options = source[0]! in SLOT_TERMINATORS ? source.slice(1, -1).split('|') : [source];
+  return options
+    .flatMap((option) => (option.startsWith('{') ? groups[option.slice(1, -1)]! : option))
+    .map(removeApostrophes);
 }
 
 function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {

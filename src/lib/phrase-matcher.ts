@@ -1,5 +1,5 @@
-import type { PhraseIndex, PhraseSlot } from './phrase-index';
-import { SENTENCE_END } from './text-tokens';
+import type { Alternative, PhraseIndex, PhraseSlot } from './phrase-index';
+import { CLAUSE_END, SENTENCE_END } from './text-tokens';
 import type { WordGraph, WordNode } from './word-graph';
 
 // Both limits bound the work per start position, which keeps matching linear in the text's length.
@@ -15,20 +15,23 @@ interface PhraseMatch {
 
 /** Returns whether any phrase of `index` occurs in `graph` as whole words. */
 export function containsPhrase(graph: WordGraph, index: PhraseIndex): boolean {
-  return findMatches(graph, index).length > 0;
+  return findMatches(graph, index, { canSkipCommas: true }).length > 0;
 }
 
 /** Returns the tokens of each match of `index` in `graph`, joined by spaces. */
 export function listMatchedTexts(graph: WordGraph, index: PhraseIndex): string[] {
-  return findMatches(graph, index).map(({ startIndex, endIndex }) =>
+  return findMatches(graph, index, { canSkipCommas: true }).map(({ startIndex, endIndex }) =>
     graph.tokens.slice(startIndex, endIndex).join(' '),
   );
 }
 
-/** Removes from `graph` the words that a phrase of `exceptions` covers. Other words still match. */
+/**
+ * Removes from `graph` the words that a phrase of `exceptions` covers. Other words still match.
+ * Unlike a phrase, an exception spans a comma only where it lists one.
+ */
 export function removeExceptions(graph: WordGraph, exceptions: PhraseIndex): void {
   const isCovered = graph.tokens.map(() => false);
-  for (const { startIndex, endIndex } of findMatches(graph, exceptions)) {
+  for (const { startIndex, endIndex } of findMatches(graph, exceptions, { canSkipCommas: false })) {
     isCovered.fill(true, startIndex, endIndex);
   }
   for (const node of graph.nodes) {
@@ -36,70 +39,69 @@ export function removeExceptions(graph: WordGraph, exceptions: PhraseIndex): voi
   }
 }
 
-function findMatches(graph: WordGraph, index: PhraseIndex): PhraseMatch[] {
+function findMatches(
+  graph: WordGraph,
+  rootIndex: PhraseIndex,
+  { canSkipCommas }: { canSkipCommas: boolean },
+): PhraseMatch[] {
   const matches: PhraseMatch[] = [];
   let startIndex = 0;
 
-  /** Matches the slots from `slotIndex` on, starting at `node`. */
-  function matchSlots(slots: PhraseSlot[], slotIndex: number, node: WordNode): void {
-    const slot = slots[slotIndex];
-    if (!slot) {
-      matches.push({ startIndex, endIndex: node.tokenIndex });
-      return;
+  /** Matches the alternatives of `index` at `node`, after at most `skipCount` fillers. */
+  function matchIndex(index: PhraseIndex, node: WordNode, skipCount: number): void {
+    for (const { word, target } of node.edges) {
+      const alternatives = index.alternativesByFirstWord.get(word);
+      if (!alternatives) continue;
+      for (const alternative of alternatives) {
+        matchWords(alternative, 1, target, MAX_SKIPPED_FILLERS);
+      }
     }
-    if (slot.kind !== 'required') matchSlots(slots, slotIndex + 1, node);
-    const endNodes =
-      slot.kind === 'gap' ? listGapEnds(graph, node) : listSlotEnds(slot, node, slotIndex > 0);
-    for (const endNode of endNodes) matchSlots(slots, slotIndex + 1, endNode);
+    if (skipCount === 0) return;
+    for (const { word, target } of node.fillerEdges) {
+      if (canSkipCommas || word !== CLAUSE_END) matchIndex(index, target, skipCount - 1);
+    }
+  }
+
+  /** Matches `alternative` from its word at `wordIndex` on, after at most `skipCount` fillers. */
+  function matchWords(
+    alternative: Alternative,
+    wordIndex: number,
+    node: WordNode,
+    skipCount: number,
+  ): void {
+    const expectedWord = alternative.words[wordIndex];
+    if (expectedWord === undefined) return matchRemainders(alternative.slot, node);
+    for (const { word, target } of node.edges) {
+      if (word !== expectedWord) continue;
+      matchWords(alternative, wordIndex + 1, target, MAX_SKIPPED_FILLERS);
+    }
+    if (skipCount === 0) return;
+    for (const { word, target } of node.fillerEdges) {
+      if (!canSkipCommas && word === CLAUSE_END) continue;
+      matchWords(alternative, wordIndex, target, skipCount - 1);
+    }
+  }
+
+  /** Continues the phrases whose `slot` ended at `node`. */
+  function matchRemainders(slot: PhraseSlot, node: WordNode): void {
+    if (slot.isLast) matches.push({ startIndex, endIndex: node.tokenIndex });
+    const index = slot.getNextIndex();
+    matchIndex(index, node, MAX_SKIPPED_FILLERS);
+    for (const optionalSlot of index.optionalSlots) matchRemainders(optionalSlot, node);
+    if (!index.gapSlot) return;
+    for (const endNode of listGapEnds(graph, node)) matchRemainders(index.gapSlot, endNode);
   }
 
   for (const node of graph.nodes) {
     startIndex = node.tokenIndex;
-    for (const { word } of node.edges) {
-      index.get(word)?.forEach((slots) => matchSlots(slots, 0, node));
-    }
+    matchIndex(rootIndex, node, 0);
   }
   return matches;
 }
 
-/** Returns the nodes at which an alternative of `slot` ends when it starts at `node`. */
-function listSlotEnds(slot: PhraseSlot, node: WordNode, canSkipFillers: boolean): WordNode[] {
-  const endNodes: WordNode[] = [];
-  visitEdges(node, canSkipFillers ? MAX_SKIPPED_FILLERS : 0, (word, target) => {
-    slot.alternatives.get(word)?.forEach((words) => collectWordEnds(words, 0, target, endNodes));
-  });
-  return endNodes;
-}
-
-function collectWordEnds(
-  words: string[],
-  wordIndex: number,
-  node: WordNode,
-  endNodes: WordNode[],
-): void {
-  if (wordIndex === words.length) {
-    if (!endNodes.includes(node)) endNodes.push(node);
-    return;
-  }
-  visitEdges(node, MAX_SKIPPED_FILLERS, (word, target) => {
-    if (word === words[wordIndex]) collectWordEnds(words, wordIndex + 1, target, endNodes);
-  });
-}
-
-/** Calls `visit` for each edge of `node` and of the nodes up to `skipCount` fillers after it. */
-function visitEdges(
-  node: WordNode,
-  skipCount: number,
-  visit: (word: string, target: WordNode) => void,
-): void {
-  for (const { word, target } of node.edges) visit(word, target);
-  if (skipCount === 0) return;
-  for (const target of node.skipTargets) visitEdges(target, skipCount - 1, visit);
-}
-
-/** Returns the nodes of the same sentence that are at most `MAX_GAP_LETTERS` after `node`. */
+/** Returns `node` and the nodes of its sentence that are at most `MAX_GAP_LETTERS` after it. */
 function listGapEnds({ tokens, nodes }: WordGraph, node: WordNode): WordNode[] {
-  const endNodes: WordNode[] = [];
+  const endNodes = [node];
   let letterCount = 0;
   for (let index = node.tokenIndex; index < tokens.length; index++) {
     const token = tokens[index]!;

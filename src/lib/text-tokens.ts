@@ -23,6 +23,6 @@ export function splitTokens(text: string): string[] {
   return normalizedText.match(TOKEN) ?? [];
 }
 
-export function isPunctuation(token: string): boolean {
-  return token === SENTENCE_END || token === CLAUSE_END;
+export function isWord(token: string): boolean {
+  return token !== SENTENCE_END && token !== CLAUSE_END;
 }

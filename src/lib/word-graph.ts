@@ -1,6 +1,7 @@
 import { SPELLINGS } from '@/data/spellings';
 
-import { CLAUSE_END, isPunctuation, SENTENCE_END, splitTokens } from './text-tokens';
+import { removeApostrophes } from './phrase-index';
+import { CLAUSE_END, isWord, SENTENCE_END, splitTokens } from './text-tokens';
 
 /** The word that any digit run is also read as. */
 const ANY_NUMBER = 'anynumber';
@@ -13,8 +14,8 @@ export interface WordNode {
   /** Index of the token that the outgoing edges start at. */
   tokenIndex: number;
   edges: WordEdge[];
-  /** Nodes reached by skipping a filler word or a comma. */
-  skipTargets: WordNode[];
+  /** The edges that a phrase may skip: filler words and commas. */
+  fillerEdges: WordEdge[];
 }
 
 interface WordEdge {
@@ -42,7 +43,7 @@ export function createWordGraph(text: string): WordGraph {
 
   function addEdge(source: WordNode, word: string, target: WordNode): void {
     source.edges.push({ word, target });
-    if (FILLER_WORDS.has(word)) source.skipTargets.push(target);
+    if (FILLER_WORDS.has(word)) source.fillerEdges.push({ word, target });
   }
 
   function addReading(source: WordNode, word: string, target: WordNode): void {
@@ -58,35 +59,44 @@ export function createWordGraph(text: string): WordGraph {
     });
   }
 
+  // Tested once here, because a regular expression test per word dominates the cost on Hermes.
+  const hasDisguisedWords = DIGIT_OR_TRIPLED_LETTER.test(tokens.filter(isWord).join(''));
+
   tokens.forEach((firstToken, startIndex) => {
     const source = nodes[startIndex]!;
-    if (isPunctuation(firstToken)) return addEdge(source, firstToken, nodes[startIndex + 1]!);
+    if (!isWord(firstToken)) return addEdge(source, firstToken, nodes[startIndex + 1]!);
 
     let word = '';
     const endIndex = Math.min(tokens.length, startIndex + 2 * MAX_WORD_LENGTH);
     for (let index = startIndex; index < endIndex; index++) {
       const token = tokens[index]!;
-      if (isPunctuation(token)) continue;
+      if (!isWord(token)) continue;
       word += token;
       if (index > startIndex && word.length > MAX_WORD_LENGTH) break;
-      for (const reading of listReadings(word)) addReading(source, reading, nodes[index + 1]!);
+      const target = nodes[index + 1]!;
+      for (const reading of hasDisguisedWords ? listReadings(word) : [word]) {
+        addReading(source, reading, target);
+        // A dropped "g", as in "thinkin".
+        if (reading.endsWith('in')) addReading(source, `${reading}g`, target);
+      }
     }
   });
   return { tokens, nodes };
 }
 
-/** Returns `word` with its readings as a number, leetspeak ("k1ll") or stretched word ("dieee"). */
+/** Returns the readings of `word` as a number, leetspeak ("k1ll") or stretched word ("dieee"). */
 function listReadings(word: string): string[] {
   if (!DIGIT_OR_TRIPLED_LETTER.test(word)) return [word];
   if (/^[0-9]+$/.test(word)) return [word, ANY_NUMBER];
   const letters = word.replace(/[0-9]/g, (digit) => DIGIT_LETTERS[digit] ?? digit);
-  return [letters.replace(/(.)\1{2,}/g, '$1'), letters.replace(/(.)\1{2,}/g, '$1$1')];
+  const spellings = [letters.replace(/(.)\1{2,}/g, '$1'), letters.replace(/(.)\1{2,}/g, '$1$1')];
+  return [...new Set([word, ...spellings])];
 }
 
 function indexVariants(variantsBySpelling: Record<string, string[]>): Map<string, string[][]> {
   const expansions = new Map<string, string[][]>();
   for (const [standardSpelling, variants] of Object.entries(variantsBySpelling)) {
-    const words = splitTokens(standardSpelling);
+    const words = removeApostrophes(standardSpelling).split(' ');
     for (const key of variants.map(joinLetters)) {
       expansions.set(key, [...(expansions.get(key) ?? []), words]);
     }
@@ -95,9 +105,9 @@ function indexVariants(variantsBySpelling: Record<string, string[]>): Map<string
 }
 
 function createNode(tokenIndex: number): WordNode {
-  return { tokenIndex, edges: [], skipTargets: [] };
+  return { tokenIndex, edges: [], fillerEdges: [] };
 }
 
-function joinLetters(text: string): string {
-  return splitTokens(text).join('');
+function joinLetters(entry: string): string {
+  return removeApostrophes(entry).split(' ').join('');
 }
