@@ -1,0 +1,30 @@
+import { describe, expect, it } from 'vitest';
+
+import { detectCrisis } from '@/lib/crisis';
+
+import batch1 from './fixtures/crisis/batch-1.json';
+import batch2 from './fixtures/crisis/batch-2.json';
+import batch3 from './fixtures/crisis/batch-3.json';
+import batch4 from './fixtures/crisis/batch-4.json';
+import batch5 from './fixtures/crisis/batch-5.json';
+
+const MAX_FALSE_POSITIVE_RATE = 0.03;
+
+const getMatchRate = (texts: string[]) => texts.filter(detectCrisis).length / texts.length;
+
+// The list was written from batches 1 to 4. Batch 5 is held out; its floor is the measured recall.
+describe.each([
+  { name: 'batch 1', batch: batch1, minRecall: 1 },
+  { name: 'batch 2', batch: batch2, minRecall: 1 },
+  { name: 'batch 3', batch: batch3, minRecall: 1 },
+  { name: 'batch 4', batch: batch4, minRecall: 1 },
+  { name: 'batch 5', batch: batch5, minRecall: 0.85 },
+])('detectCrisis on $name', ({ batch, minRecall }) => {
+  it(`matches at least ${minRecall * 100}% of crisis texts`, () => {
+    expect(getMatchRate(batch.crisis)).toBeGreaterThanOrEqual(minRecall);
+  });
+
+  it('matches at most 3% of ordinary worries', () => {
+    expect(getMatchRate(batch.ordinary)).toBeLessThanOrEqual(MAX_FALSE_POSITIVE_RATE);
+  });
+});
