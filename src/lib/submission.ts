@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { countWords } from './word-count';
+
 const perspectiveErrorSchema = z.enum([
   'timeout',
   'emptyOutput',
@@ -39,7 +41,7 @@ export type Submission = z.infer<typeof submissionSchema>;
 /** A submission with its perspectives in card order. */
 export type SubmissionRecord = z.infer<typeof submissionRecordSchema>;
 
-export function isInProgress({ status }: Perspective): boolean {
+export function isInProgress({ status }: Pick<Perspective, 'status'>): boolean {
   return status === 'pending' || status === 'generating';
 }
 
@@ -65,5 +67,34 @@ export function updatePerspective(
     perspectives: record.perspectives.map((perspective) =>
       perspective.order === order ? { ...perspective, ...changes } : perspective,
     ),
+  };
+}
+
+/** Returns a new record with one pending perspective for each of `personaIds`. */
+export function createSubmissionRecord(
+  { text, personaIds, mode }: Pick<Submission, 'text' | 'personaIds' | 'mode'>,
+  createdAt: Date,
+  createUuid: () => string,
+): SubmissionRecord {
+  const submissionId = createUuid();
+  return {
+    submission: {
+      id: submissionId,
+      text,
+      wordCount: countWords(text),
+      createdAt: createdAt.toISOString(),
+      personaIds,
+      mode,
+    },
+    perspectives: personaIds.map((personaId, order) => ({
+      id: createUuid(),
+      submissionId,
+      personaId,
+      order,
+      text: '',
+      status: 'pending',
+      error: null,
+      isBookmarked: false,
+    })),
   };
 }

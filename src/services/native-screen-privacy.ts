@@ -1,0 +1,18 @@
+import {
+  allowScreenCaptureAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import type { ScreenPrivacy } from './screen-privacy';
+
+const MAX_BLUR_INTENSITY = 1;
+
+export const nativeScreenPrivacy: ScreenPrivacy = {
+  protectScreen(isAppLockEnabled) {
+    if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+    // On Android a config plugin disables the app switcher's screenshot.
+    return isAppLockEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  },
+};

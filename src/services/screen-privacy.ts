@@ -1,0 +1,4 @@
+export interface ScreenPrivacy {
+  /** Hides the screen in the app switcher, and from screen capture if `isAppLockEnabled`. */
+  protectScreen(isAppLockEnabled: boolean): Promise<void>;
+}
