@@ -1,0 +1,158 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isFulfilled } from '@/lib/is-fulfilled';
+import { getPersona } from '@/lib/persona-lookup';
+import {
+  isInProgress,
+  markInterrupted,
+  type Perspective,
+  type SubmissionRecord,
+  updatePerspective,
+} from '@/lib/submission';
+import type { SubmissionRepository } from '@/repositories/submission-repository';
+
+import type { GenerationJob, GenerationQueue } from './generation-queue';
+import type { HistoryStore } from './history-store';
+import { selectIsHistoryEnabled, type SettingsStore } from './settings-store';
+import type { ShowToast } from './toast-store';
+
+interface SubmissionState {
+  /** The records that were created or opened since launch. */
+  recordsById: Record<string, SubmissionRecord>;
+  /** The submission that the queue works on. */
+  activeId: string | null;
+  /** Text of the generating card. It is outside the record so that it is never stored. */
+  streamingText: string;
+  /** Replaces the active submission. Resolves with whether the new one reached storage. */
+  startSubmission(record: SubmissionRecord): Promise<boolean>;
+  retryPerspective(order: number): void;
+  toggleBookmark(submissionId: string, order: number): Promise<void>;
+  /** Resolves with whether the record exists, and rejects if storage cannot be read. */
+  openRecord(submissionId: string): Promise<boolean>;
+  /** Forgets a record and stops its generation, so that nothing writes it again. */
+  discardRecord(submissionId: string): void;
+  discardAllRecords(): void;
+  leaveReader(): void;
+}
+
+export type SubmissionStore = StoreApi<SubmissionState>;
+
+interface Dependencies {
+  repository: SubmissionRepository;
+  queue: GenerationQueue;
+  settingsStore: SettingsStore;
+  historyStore: HistoryStore;
+  showToast: ShowToast;
+}
+
+export function selectActiveRecord(state: SubmissionState): SubmissionRecord | undefined {
+  return state.activeId === null ? undefined : state.recordsById[state.activeId];
+}
+
+export function selectIsGenerating(state: SubmissionState): boolean {
+  return selectActiveRecord(state)?.perspectives.some(isInProgress) ?? false;
+}
+
+export function createSubmissionStore({
+  repository,
+  queue,
+  settingsStore,
+  historyStore,
+  showToast,
+}: Dependencies): SubmissionStore {
+  const isHistoryEnabled = (): boolean => selectIsHistoryEnabled(settingsStore.getState());
+
+  return createStore<SubmissionState>((set, get) => {
+    function setRecord(record: SubmissionRecord): void {
+      set(({ recordsById }) => ({
+        recordsById: { ...recordsById, [record.submission.id]: record },
+      }));
+    }
+
+    function changePerspective(id: string, order: number, changes: Partial<Perspective>): void {
+      const record = get().recordsById[id];
+      if (record) setRecord(updatePerspective(record, order, changes));
+    }
+
+    async function saveRecord(submissionId: string): Promise<boolean> {
+      const record = get().recordsById[submissionId];
+      if (!record || !isHistoryEnabled()) return false;
+      const isSaved = await isFulfilled(repository.saveRecord(record));
+      if (isSaved) historyStore.getState().applySavedRecord(record);
+      else showToast({ code: 'submissionSaveFailed' });
+      return isSaved;
+    }
+
+    function createJob(userText: string, perspective: Perspective): GenerationJob {
+      const { submissionId, order, personaId } = perspective;
+      return {
+        order,
+        userText,
+        systemPrompt: getPersona(personaId).systemPrompt,
+        onText: (streamingText) => set({ streamingText }),
+        onStateChange(state) {
+          changePerspective(submissionId, order, state);
+          set({ streamingText: '' });
+          if (!isInProgress(state)) void saveRecord(submissionId);
+        },
+      };
+    }
+
+    function stopActiveSubmission(): void {
+      queue.cancelJobs();
+      const record = selectActiveRecord(get());
+      if (record) setRecord(markInterrupted(record));
+      set({ activeId: null, streamingText: '' });
+    }
+
+    return {
+      recordsById: {},
+      activeId: null,
+      streamingText: '',
+      startSubmission(record) {
+        const { submission, perspectives } = record;
+        stopActiveSubmission();
+        setRecord(record);
+        set({ activeId: submission.id });
+        const isSaved = saveRecord(submission.id);
+        queue.enqueueJobs(perspectives.map((card) => createJob(submission.text, card)));
+        return isSaved;
+      },
+      retryPerspective(order) {
+        const record = selectActiveRecord(get());
+        const perspective = record?.perspectives[order];
+        if (!record || perspective?.status !== 'failed') return;
+        changePerspective(record.submission.id, order, { status: 'pending', error: null });
+        queue.enqueueJobs([createJob(record.submission.text, perspective)]);
+      },
+      async toggleBookmark(submissionId, order) {
+        const perspective = get().recordsById[submissionId]?.perspectives[order];
+        if (perspective?.status !== 'done') return;
+        const { isBookmarked } = perspective;
+        changePerspective(submissionId, order, { isBookmarked: !isBookmarked });
+        const isSaved = await saveRecord(submissionId);
+        if (!isSaved) changePerspective(submissionId, order, { isBookmarked });
+      },
+      async openRecord(submissionId) {
+        if (!isHistoryEnabled()) return false;
+        if (Object.hasOwn(get().recordsById, submissionId)) return true;
+        const record = await repository.findRecord(submissionId);
+        if (record) setRecord(record);
+        return record !== null;
+      },
+      discardRecord(submissionId) {
+        if (get().activeId === submissionId) stopActiveSubmission();
+        const recordsById = { ...get().recordsById };
+        delete recordsById[submissionId];
+        set({ recordsById });
+      },
+      discardAllRecords() {
+        stopActiveSubmission();
+        set({ recordsById: {} });
+      },
+      leaveReader() {
+        if (!isHistoryEnabled()) get().discardAllRecords();
+      },
+    };
+  });
+}
