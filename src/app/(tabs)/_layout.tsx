@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar } from '@/components/shell/tab-bar';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="history" />
+      <Tabs.Screen name="settings" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,1 @@
+export { PersonaPickerScreen as default } from '@/components/personas/persona-picker-screen';

@@ -1,0 +1,1 @@
+export { UnsupportedScreen as default } from '@/components/onboarding/unsupported-screen';

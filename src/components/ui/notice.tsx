@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { applyOpacity, OPACITY } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/sizes';
+
+import { AppText } from './app-text';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+
+interface NoticeProps {
+  title: string;
+  description: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline problem, with what to do about it. */
+export function Notice({ title, description, icon = 'warning', action }: NoticeProps): ReactNode {
+  const { colors } = useAppTheme();
+  const borderColor = applyOpacity(colors.error, OPACITY.accentBorder);
+  return (
+    <View role="alert" style={[styles.notice, { backgroundColor: colors.surface, borderColor }]}>
+      <View style={styles.message}>
+        <Icon name={icon} color={colors.error} />
+        <View style={styles.text}>
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="caption" isMuted>
+            {description}
+          </AppText>
+        </View>
+      </View>
+      {action && <Button {...action} variant="outlined" isSmall style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: 'row', gap: SPACING.md },
+  text: { flex: 1, gap: SPACING.xxs },
+  action: { marginLeft: 'auto' },
+});

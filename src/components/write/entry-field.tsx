@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useAppStore } from '@/hooks/use-app-store';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { applyOpacity, OPACITY } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/sizes';
+import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
+
+import { WordMeter } from './word-meter';
+
+/** The draft's input and counter. It fills the free height and scrolls inside. */
+export function EntryField({ minHeight }: { minHeight: number }): ReactNode {
+  const { colors } = useAppTheme();
+  const text = useAppStore('draft', (state) => state.text);
+  const setText = useAppStore('draft', (state) => state.setText);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[
+        styles.field,
+        {
+          minHeight,
+          backgroundColor: colors.surface,
+          borderColor: isFocused ? colors.primary : colors.outline,
+        },
+      ]}
+    >
+      <View style={styles.inputArea}>
+        <TextInput
+          aria-label="Your thought"
+          multiline
+          value={text}
+          onChangeText={setText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          placeholder="Say what happened, and the part you keep replaying…"
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          selectionColor={applyOpacity(colors.primary, OPACITY.accentBorder)}
+          autoComplete="off"
+          importantForAutofill="no"
+          maxFontSizeMultiplier={getMaxFontScale('entry')}
+          style={[styles.input, { color: colors.onSurface }]}
+        />
+      </View>
+      <WordMeter text={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, borderWidth: 1, borderRadius: RADIUS.card },
+  inputArea: { flex: 1, marginBottom: SPACING.xs },
+  // Absolute, so that long text scrolls instead of pushing the counter under the keyboard.
+  input: {
+    ...TEXT_STYLES.entry,
+    position: 'absolute',
+    inset: 0,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: 0,
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,25 @@
+import { createContext, use } from 'react';
+
+import type { Services } from '@/services/services';
+import type { Stores } from '@/stores/create-stores';
+
+export interface AppContextValue {
+  services: Services;
+  stores: Stores;
+}
+
+export const AppContext = createContext<AppContextValue | null>(null);
+
+function useAppContext(): AppContextValue {
+  const value = use(AppContext);
+  if (!value) throw new Error('AppContext is missing: render inside <AppProviders>');
+  return value;
+}
+
+export function useServices(): Services {
+  return useAppContext().services;
+}
+
+export function useStores(): Stores {
+  return useAppContext().stores;
+}
