@@ -1,4 +1,4 @@
-import type { LlamaModelOptions } from '@fugood/llama.node';
+import type { LlamaModelOptions } from '@fugood/llama.node/lib/binding';
 
 import type { CompletionParameters } from '@/services/llama-context';
 

@@ -1,9 +1,17 @@
 // Entry point of the child process that holds one llama.node context.
-import { loadModel } from '@fugood/llama.node';
+import type * as Binding from '@fugood/llama.node/lib/binding';
 
 import type { LlamaContext } from '@/services/llama-context';
 
 import type { EngineRequest, EngineResponse } from './engine-messages';
+
+// The package has no declaration files. An import would type-check its lib/index.ts, which fails
+// under `noUncheckedIndexedAccess`, so the types come from its binding's declarations.
+const {
+  loadModel,
+}: { loadModel(options: Binding.LlamaModelOptions): Promise<Binding.LlamaContext> } =
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  require('@fugood/llama.node');
 
 let context: LlamaContext;
 

@@ -34,7 +34,7 @@ export interface CompletionResult {
   interrupted: boolean;
   /** Both engines set it; llama.node's types leave it out. */
   stopped_eos?: boolean;
-  /** Excludes the first token, which the evaluation of the prompt yields. */
+  /** Usually excludes the first token, which the evaluation of the prompt yields. */
   tokens_predicted: number;
   /** `prompt_n` counts the prompt tokens that the KV cache did not hold. */
   timings: { prompt_n: number };

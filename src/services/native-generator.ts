@@ -6,7 +6,7 @@ import { createLlamaGenerator } from './llama-generator';
 
 /**
  * iOS runs every layer on Metal; llama.rn uses the CPU where Metal is unsupported. Android stays
- * on the CPU, because llama.rn's GPU backend there covers only some Adreno chips.
+ * on the CPU, because llama.rn's GPU backend there (OpenCL) does not support Q4_K weights.
  */
 const GPU_LAYER_COUNT = Platform.OS === 'ios' ? 99 : 0;
 

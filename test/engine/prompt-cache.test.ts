@@ -4,6 +4,7 @@ import { BUILT_IN_PERSONAS } from '@/data/personas';
 import { formatEntry, SHARED_RULES } from '@/lib/prompt';
 
 import { ENTRY_TEXT, loadEngine } from './engine-setup';
+import { TINY_SHAPE } from './qwen3-model';
 import { writeRandomModel } from './random-model';
 import { writeSentenceModel } from './sentence-model';
 
@@ -39,9 +40,14 @@ describe('evaluated tokens', () => {
 
 describe('greedy output', () => {
   async function loadGreedyEngine() {
-    const shape = { layerCount: 2, embeddingLength: 64, headCount: 2 };
     const { generator, generateText } = await loadEngine(
-      (path) => writeRandomModel(path, { shape, weightType: 'F32', texts, fillerWordCount: 2000 }),
+      (path) =>
+        writeRandomModel(path, {
+          shape: TINY_SHAPE,
+          weightType: 'F32',
+          texts,
+          fillerWordCount: 2000,
+        }),
       { top_k: 1 },
     );
     const generateCard = (personaIndex: number) =>

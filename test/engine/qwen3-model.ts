@@ -4,8 +4,18 @@ import type { Vocabulary } from './vocabulary';
 export interface ModelShape {
   layerCount: number;
   embeddingLength: number;
+  feedForwardLength: number;
   headCount: number;
+  headLength: number;
 }
+
+export const TINY_SHAPE: ModelShape = {
+  layerCount: 2,
+  embeddingLength: 64,
+  feedForwardLength: 192,
+  headCount: 2,
+  headLength: 32,
+};
 
 export type TensorData = Pick<Tensor, 'type' | 'data'>;
 type CreateMatrix = (name: string, rowLength: number, rowCount: number) => TensorData;
@@ -14,19 +24,15 @@ export function encodeFloat32(values: Float32Array): TensorData {
   return { type: 'F32', data: Buffer.from(values.buffer) };
 }
 
-/**
- * Writes a model of the Qwen3 architecture in the 1.7B model's proportions: one KV head for two
- * heads, and a feed-forward layer three times as wide as the embedding.
- */
+/** Writes a model of the Qwen3 architecture, with one KV head for every two heads. */
 export async function writeQwen3Model(
   path: string,
-  { layerCount, embeddingLength, headCount }: ModelShape,
+  { layerCount, embeddingLength, feedForwardLength, headCount, headLength }: ModelShape,
   vocabulary: Vocabulary,
   createMatrix: CreateMatrix,
 ) {
-  const headLength = embeddingLength / headCount;
-  const keyValueLength = embeddingLength / 2;
-  const feedForwardLength = embeddingLength * 3;
+  const queryLength = headCount * headLength;
+  const keyValueLength = queryLength / 2;
 
   const createMatrixTensor = (name: string, rowLength: number, rowCount: number): Tensor => ({
     name: `${name}.weight`,
@@ -43,10 +49,10 @@ export async function writeQwen3Model(
     createNormTensor(`blk.${index}.attn_q_norm`, headLength),
     createNormTensor(`blk.${index}.attn_k_norm`, headLength),
     createNormTensor(`blk.${index}.ffn_norm`, embeddingLength),
-    createMatrixTensor(`blk.${index}.attn_q`, embeddingLength, embeddingLength),
+    createMatrixTensor(`blk.${index}.attn_q`, embeddingLength, queryLength),
     createMatrixTensor(`blk.${index}.attn_k`, embeddingLength, keyValueLength),
     createMatrixTensor(`blk.${index}.attn_v`, embeddingLength, keyValueLength),
-    createMatrixTensor(`blk.${index}.attn_output`, embeddingLength, embeddingLength),
+    createMatrixTensor(`blk.${index}.attn_output`, queryLength, embeddingLength),
     createMatrixTensor(`blk.${index}.ffn_gate`, embeddingLength, feedForwardLength),
     createMatrixTensor(`blk.${index}.ffn_up`, embeddingLength, feedForwardLength),
     createMatrixTensor(`blk.${index}.ffn_down`, feedForwardLength, embeddingLength),
@@ -60,6 +66,8 @@ export async function writeQwen3Model(
     'qwen3.feed_forward_length': feedForwardLength,
     'qwen3.attention.head_count': headCount,
     'qwen3.attention.head_count_kv': headCount / 2,
+    'qwen3.attention.key_length': headLength,
+    'qwen3.attention.value_length': headLength,
     'qwen3.attention.layer_norm_rms_epsilon': { float32: 1e-6 },
     ...vocabulary.metadata,
   };

@@ -1,10 +1,9 @@
-import { encodeFloat32, writeQwen3Model } from './qwen3-model';
+import { encodeFloat32, TINY_SHAPE, writeQwen3Model } from './qwen3-model';
 import { createVocabulary, encodeToken } from './vocabulary';
 
 /** What the model of `writeSentenceModel` replies to every prompt. */
 export const MODEL_SENTENCE = 'Even a long night gives way to breakfast, so rest your busy head.';
 
-const SHAPE = { layerCount: 1, embeddingLength: 64, headCount: 2 };
 /** Large enough that no sampling setting selects another token. */
 const TRANSITION_WEIGHT = 10;
 
@@ -25,7 +24,7 @@ function splitTokens(sentence: string): string[] {
 }
 
 /**
- * Writes a GGUF file of under 1 MB whose weights are a bigram table. Its layer is all zeros, each
+ * Writes a GGUF file of under 1 MB whose weights are a bigram table. Its layers are all zeros, each
  * token's embedding is a one-hot state, and the output matrix maps a state to the next token.
  */
 export async function writeSentenceModel(
@@ -41,7 +40,7 @@ export async function writeSentenceModel(
   // State 0 is any token outside the sentence, and state n is the sentence's nth token.
   const nextIdByState = [...sentenceIds, isEndless ? sentenceIds[0]! : vocabulary.endOfTurnId];
 
-  await writeQwen3Model(path, SHAPE, vocabulary, (name, rowLength, rowCount) => {
+  await writeQwen3Model(path, TINY_SHAPE, vocabulary, (name, rowLength, rowCount) => {
     const weights = new Float32Array(rowLength * rowCount);
     if (name === 'token_embd') {
       vocabulary.tokens.forEach((_, id) => {
