@@ -45,7 +45,7 @@ export const PRIVACY_DOCUMENT: TextDocument = {
       title: 'Deleting',
       icon: 'trash',
       paragraphs: [
-        'Delete one thought or all of them in History. Turning off Keep history erases everything you have written, and so does uninstalling the app.',
+        'Delete one thought or all of them in History. Turning off Keep history erases everything that was stored, and so does uninstalling the app.',
       ],
     },
     {

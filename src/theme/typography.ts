@@ -33,7 +33,8 @@ export const TEXT_STYLES = {
   label: createStyle(NOTO_MEDIUM, 15, 20),
   caption: createStyle(NOTO, 13, 18),
   captionStrong: createStyle(NOTO_MEDIUM, 13, 18),
-  footnote: createStyle(NOTO, 11.5, 16),
+  footnote: createStyle(NOTO, 12, 16),
+  avatarLabel: createStyle(NOTO, 11, 15),
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -68,8 +68,8 @@ export function ProCard(): ReactNode {
         )}
         <View>
           <AppText variant="footnote" isMuted isCentered>
-            Renews monthly until you cancel. Cancel any time in your store account’s subscriptions,
-            at least a day before it renews.
+            Renews monthly until you cancel in your store account’s subscriptions, at least a day
+            before renewal.
           </AppText>
           <LinkRow links={documentLinks} color={colors.onSurfaceVariant} isCentered />
         </View>

@@ -7,9 +7,9 @@ import type { HelpContact } from '@/lib/help-contacts';
 import { RADIUS, SPACING } from '@/theme/sizes';
 
 const INSTRUCTIONS: Record<HelpContact['kind'], string> = {
-  call: 'This device could not start the call. From any phone, dial',
-  sms: 'This device could not open messages. From any phone, text',
-  directory: 'This device could not open the link. In any browser, go to',
+  call: 'This device could not start the call.\nFrom any phone, dial',
+  sms: 'This device could not open messages.\nFrom any phone, text',
+  directory: 'This device could not open the link.\nIn any browser, go to',
 };
 
 /** Shows a contact that could not be opened, as text to copy or dial elsewhere. */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Screen, ScreenBody } from '@/components/ui/screen';
@@ -6,6 +7,7 @@ import { HeaderBar } from '@/components/ui/screen-header';
 import { SectionCard, SectionContent } from '@/components/ui/section-card';
 import { DISCLAIMER } from '@/data/documents';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { SPACING } from '@/theme/sizes';
 
 import { ContactButtons } from './contact-buttons';
 import { GroundingExercise } from './grounding-exercise';
@@ -18,9 +20,9 @@ export function HelpScreen({ onBack }: { onBack: () => void }): ReactNode {
       <HeaderBar title="Get help" exit={{ kind: 'back', onPress: onBack }} />
       <ScreenBody>
         <AppText role="heading" variant="statement" isCentered>
-          You do not have to hold this alone.
+          {'You do not have to\nhold this alone.'}
         </AppText>
-        <AppText variant="lead" isMuted isCentered>
+        <AppText variant="lead" isMuted isCentered style={styles.message}>
           You need not be in danger to reach out. Someone is ready to listen.
         </AppText>
         <ContactButtons />
@@ -41,3 +43,7 @@ export function HelpScreen({ onBack }: { onBack: () => void }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.sm },
+});

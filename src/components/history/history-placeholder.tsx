@@ -9,6 +9,11 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useAppStore } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/sizes';
 
+export const READ_FAILURE_MESSAGE = {
+  title: 'History could not be read',
+  description: 'Nothing has been changed or deleted.',
+};
+
 function LoadingRows(): ReactNode {
   return (
     <View accessible role="progressbar" aria-label="Loading history" style={styles.loadingRows}>
@@ -27,9 +32,16 @@ export function HistoryPlaceholder(): ReactNode {
   const keepHistory = useAppStore('settings', (state) => state.settings.keepHistory);
   const status = useAppStore('history', (state) => state.status);
   const filter = useAppStore('history', (state) => state.filter);
+  const loadFirstPage = useAppStore('history', (state) => state.loadFirstPage);
 
   if (status === 'loading') return <LoadingRows />;
-  if (status === 'failed') return null;
+  if (status === 'failed') {
+    return (
+      <MessageView icon="warning" {...READ_FAILURE_MESSAGE}>
+        <Button label="Try again" onPress={() => void loadFirstPage()} />
+      </MessageView>
+    );
+  }
   if (filter.query.trim() !== '') {
     return (
       <MessageView

@@ -13,7 +13,7 @@ import { SPACING } from '@/theme/sizes';
 
 import { HistoryFilters } from './history-filters';
 import { HistoryList } from './history-list';
-import { HistoryPlaceholder } from './history-placeholder';
+import { HistoryPlaceholder, READ_FAILURE_MESSAGE } from './history-placeholder';
 
 function DeleteAllButton(): ReactNode {
   const { deletion } = useStores();
@@ -34,14 +34,14 @@ function DeleteAllButton(): ReactNode {
 }
 
 function ReadProblemNotice(): ReactNode {
-  const { status, unreadableCount, loadFirstPage } = useAppStore('history', (state) => state);
-  if (status !== 'failed' && unreadableCount === 0) return null;
+  const { status, rows, unreadableCount, loadFirstPage } = useAppStore('history', (state) => state);
+  const hasLaterPageFailed = status === 'failed' && rows.length > 0;
+  if (!hasLaterPageFailed && unreadableCount === 0) return null;
   return (
     <View style={styles.notice}>
-      {status === 'failed' ? (
+      {hasLaterPageFailed ? (
         <Notice
-          title="History could not be read"
-          description="Nothing has been changed or deleted."
+          {...READ_FAILURE_MESSAGE}
           action={{ label: 'Try again', onPress: () => void loadFirstPage() }}
         />
       ) : (

@@ -39,7 +39,7 @@ export function PackCard({ pack, isGreyed, action }: PackCardProps): ReactNode {
             style={[styles.figure, { minWidth: MIN_FIGURE_WIDTH * fontScale }]}
           >
             <PersonaAvatar persona={persona} size={AVATAR_SIZE.large} isGreyed={isGreyed} />
-            <AppText variant="footnote" isMuted isCentered>
+            <AppText variant="avatarLabel" isMuted isCentered>
               {persona.name}
             </AppText>
           </View>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'center',
     rowGap: SPACING.md,
     paddingHorizontal: SPACING.xs,

@@ -59,7 +59,7 @@ export function PageFrame({
     >
       <Glow color={color} />
       <View style={[styles.innerFrame, { borderColor: applyOpacity(color, OPACITY.border) }]}>
-        <GestureDetector gesture={scrollGesture} touchAction={getTouchAction(edges)}>
+        <GestureDetector gesture={scrollGesture}>
           <ScrollView
             {...scrollProps}
             testID="page-scroll"
@@ -68,7 +68,7 @@ export function PageFrame({
             bounces={false}
             overScrollMode="never"
             persistentScrollbar
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, { touchAction: getTouchAction(edges) }]}
           >
             {children}
           </ScrollView>

@@ -16,7 +16,7 @@ const FAILURE_MESSAGES: Record<PerspectiveError, string> = {
   timeout: 'This voice took too long to answer.',
   emptyOutput: 'This voice had nothing to say.',
   engineError: 'This voice lost its train of thought.',
-  unsafeOutput: 'This take was not good enough for you, so it was held back.',
+  unsafeOutput: 'This take came out wrong, so it was held back.',
   interrupted: 'This take is unfinished. It was stopped before the voice could answer.',
 };
 

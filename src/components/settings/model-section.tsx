@@ -16,7 +16,7 @@ function StorageRow(): ReactNode {
     <FeatureRow
       icon="device"
       title="Storage"
-      description={`The model needs ${formatBytes(MODEL_MANIFEST.sizeBytes)}. This phone has ${formatBytes(freeBytes)} free.`}
+      description={`The model needs ${formatBytes(MODEL_MANIFEST.sizeBytes)}.\nThis phone has ${formatBytes(freeBytes)} free.`}
     />
   );
 }

@@ -2,7 +2,8 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { InertView } from '@/components/ui/inert-view';
 import { ModalHost } from '@/components/ui/modal-portal';
@@ -28,7 +29,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
 
   if (!isReady) return null;
   return (
-    <View style={[styles.shell, { backgroundColor: theme.colors.background }]}>
+    <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       {launchStatus === 'failed' ? (
         <SettingsErrorScreen />
@@ -40,11 +41,10 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       )}
       {isLocked && <LockScreen />}
       <ToastHost />
-    </View>
+    </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  shell: { flex: 1 },
   hidden: { opacity: 0 },
 });

@@ -15,6 +15,9 @@ export function RootStack(): ReactNode {
   const isPro = useIsPro();
   const isMotionReduced = useReducedMotion();
 
+  const supportedHomeRoute = isOnboarded ? '(tabs)' : 'onboarding';
+  const homeRoute = { name: isSupported ? supportedHomeRoute : 'unsupported' };
+
   const baseTheme = dark ? DarkTheme : DefaultTheme;
   const navigationTheme = {
     ...baseTheme,
@@ -37,13 +40,13 @@ export function RootStack(): ReactNode {
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
-        <Stack.Protected guard={!isSupported}>
+        <Stack.Protected guard={!isSupported} redirectTo={homeRoute}>
           <Stack.Screen name="unsupported" />
         </Stack.Protected>
-        <Stack.Protected guard={isSupported && !isOnboarded}>
+        <Stack.Protected guard={isSupported && !isOnboarded} redirectTo={homeRoute}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Protected guard={isSupported && isOnboarded}>
+        <Stack.Protected guard={isSupported && isOnboarded} redirectTo={homeRoute}>
           <Stack.Screen name="(tabs)" options={fadeOptions} />
           <Stack.Screen name="reader" options={overlayOptions} />
           <Stack.Screen name="submission/[id]" options={overlayOptions} />
@@ -53,7 +56,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="privacy" />
           <Stack.Screen name="terms" />
           <Stack.Screen name="about" />
-          <Stack.Protected guard={isPro}>
+          <Stack.Protected guard={isPro} redirectTo={homeRoute}>
             <Stack.Screen name="personas" />
           </Stack.Protected>
         </Stack.Protected>

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.sm,
     marginTop: SPACING.sm,

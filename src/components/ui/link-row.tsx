@@ -33,7 +33,7 @@ export function LinkRow({ links, color, isCentered }: LinkRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: SPACING.lg },
   centered: { justifyContent: 'center' },
   link: {
     minHeight: SIZE.touchTarget,

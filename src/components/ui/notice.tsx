@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.md,

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,

@@ -93,7 +93,7 @@ function SheetPanel({ isOpen, title, onClose, children }: SheetProps): ReactNode
 
   return (
     <View
-      style={[styles.layer, { paddingTop: insets.top + SPACING.xl }, !isOpen && styles.closing]}
+      style={[styles.layer, { paddingTop: insets.top + SIZE.header }, !isOpen && styles.closing]}
     >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}

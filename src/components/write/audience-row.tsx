@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,

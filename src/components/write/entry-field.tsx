@@ -52,14 +52,14 @@ export function EntryField({ minHeight }: { minHeight: number }): ReactNode {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, borderWidth: 1, borderRadius: RADIUS.card },
-  inputArea: { flex: 1, marginBottom: SPACING.xs },
+  inputArea: { flex: 1, marginVertical: SPACING.sm },
   // Absolute, so that long text scrolls instead of pushing the counter under the keyboard.
   input: {
     ...TEXT_STYLES.entry,
     position: 'absolute',
     inset: 0,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.sm,
     paddingBottom: 0,
     textAlignVertical: 'top',
     outlineWidth: 0,

@@ -102,8 +102,8 @@ export function WriteScreen(): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  modelNote: { textAlign: 'right', paddingRight: SPACING.xs },
-  question: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  modelNote: { textAlign: 'right', paddingRight: SPACING.xs, marginBottom: -SPACING.xs },
+  question: { padding: SPACING.xs },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   actions: {
     gap: SPACING.sm,

@@ -1,0 +1,87 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { SAMPLE_ENTRIES } from '../test/sample-history';
+
+const TOUCH_STEP_COUNT = 8;
+const FRAME_MS = 16;
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function tapButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).tap();
+}
+
+export function openTab(page: Page, name: 'Write' | 'History' | 'Settings') {
+  return page.getByRole('tab', { name }).tap();
+}
+
+export function getEntryInput(page: Page) {
+  return page.getByRole('textbox', { name: 'Your thought' });
+}
+
+export async function submitEntry(page: Page, text: string = SAMPLE_ENTRIES[0]) {
+  await getEntryInput(page).fill(text);
+  await tapButton(page, 'Generate');
+}
+
+/** Drags a real touch across the centre of `target`. A negative `y` moves up. */
+export async function swipe(target: Locator, { x = 0, y = 0 }) {
+  const page = target.page();
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`${target} is not visible`);
+  const getPoint = (progress: number) => ({
+    x: box.x + box.width / 2 + x * (progress - 0.5),
+    y: box.y + box.height / 2 + y * (progress - 0.5),
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [getPoint(0)],
+  });
+  for (let step = 1; step <= TOUCH_STEP_COUNT; step += 1) {
+    await page.waitForTimeout(FRAME_MS);
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [getPoint(step / TOUCH_STEP_COUNT)],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+export function getPager(page: Page) {
+  return page.getByTestId('pager').filter({ visible: true });
+}
+
+export function swipeForward(page: Page) {
+  return swipe(getPager(page), { y: -240 });
+}
+
+export function swipeBack(page: Page) {
+  return swipe(getPager(page), { y: 240 });
+}
+
+export function expectPosition(page: Page, label: string) {
+  return expect(page.getByTestId('reader-position').filter({ visible: true })).toHaveText(label);
+}
+
+/** Waits until the card at `index` has settled at the top of the pager. */
+export async function waitForCard(page: Page, index: number) {
+  const card = page.getByTestId(`card-${index}`).filter({ visible: true });
+  await expect
+    .poll(
+      async () => {
+        const [cardBox, pagerBox] = [await card.boundingBox(), await getPager(page).boundingBox()];
+        return Math.abs((cardBox?.y ?? Infinity) - (pagerBox?.y ?? 0));
+      },
+      { intervals: [50] },
+    )
+    .toBeLessThan(1);
+  return card;
+}
+
+export async function tapNextCard(page: Page, tapCount = 1) {
+  for (let index = 0; index < tapCount; index += 1) await tapButton(page, 'Next perspective');
+}
