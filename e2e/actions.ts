@@ -4,6 +4,7 @@ import { SAMPLE_ENTRIES } from '../test/sample-history';
 
 const TOUCH_STEP_COUNT = 8;
 const FRAME_MS = 16;
+const TAP_SUPPRESSION_MS = 200;
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -49,6 +50,8 @@ export async function swipe(target: Locator, { x = 0, y = 0 }) {
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
+  // Chromium takes a tap straight after a fling as stopping it, and sends no click.
+  await page.waitForTimeout(TAP_SUPPRESSION_MS);
 }
 
 export function getPager(page: Page) {

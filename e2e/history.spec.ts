@@ -90,7 +90,7 @@ test('deletes all history', async ({ page }) => {
 
 test('loads further pages while scrolling', async ({ page }) => {
   await openApp(page, { path: '/history', submissionCount: 100 });
-  const list = page.getByTestId('history-list').locator('div').first();
+  const list = page.getByTestId('history-list');
 
   await expect
     .poll(() => list.evaluate((element) => (element.scrollTop = element.scrollHeight)), {

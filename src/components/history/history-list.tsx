@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeading } from '@/components/ui/section-card';
@@ -19,8 +19,14 @@ export function HistoryList(): ReactNode {
   const { deletion } = useStores();
   const rows = useAppStore('history', (state) => state.rows);
   const loadNextPage = useAppStore('history', (state) => state.loadNextPage);
+  const isReady = useAppStore('history', (state) => state.status === 'ready');
   const { formatGroup, formatDate } = useDateLabels();
   const [rowToDelete, setRowToDelete] = useState<HistoryRow | null>(null);
+  // The list reports its end once per set of rows, possibly while a page is still loading.
+  const [rowsAtEnd, setRowsAtEnd] = useState<HistoryRow[] | null>(null);
+  useEffect(() => {
+    if (isReady && rowsAtEnd === rows) void loadNextPage();
+  }, [isReady, loadNextPage, rows, rowsAtEnd]);
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     return (
@@ -54,7 +60,7 @@ export function HistoryList(): ReactNode {
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
-        onEndReached={() => void loadNextPage()}
+        onEndReached={() => setRowsAtEnd(rows)}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={UNANCHORED_POSITION}
         keyboardDismissMode="on-drag"

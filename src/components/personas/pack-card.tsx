@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SectionCard } from '@/components/ui/section-card';
@@ -10,8 +10,10 @@ import { AVATAR_SIZE, SPACING } from '@/theme/sizes';
 
 import { PersonaAvatar } from './persona-avatar';
 
-/** Fits "Shakespeare" at the default text size. Five columns wrap where they do not fit. */
-const MIN_FIGURE_WIDTH = 68;
+/** Breaks a name at its first space, unless only a short word follows, as in "Sun Tzu". */
+function breakName(name: string): string {
+  return name.replace(/ (?=.{4})/, '\n');
+}
 
 interface PackCardProps {
   pack: VoicePack;
@@ -22,7 +24,7 @@ interface PackCardProps {
 /** A voice pack with its five figures. */
 export function PackCard({ pack, isGreyed, action }: PackCardProps): ReactNode {
   const { accents, colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+
   return (
     <SectionCard
       testID={`pack-${pack.id}`}
@@ -34,13 +36,10 @@ export function PackCard({ pack, isGreyed, action }: PackCardProps): ReactNode {
     >
       <View style={styles.figures}>
         {pack.personaIds.map(getPersona).map((persona) => (
-          <View
-            key={persona.id}
-            style={[styles.figure, { minWidth: MIN_FIGURE_WIDTH * fontScale }]}
-          >
+          <View key={persona.id} style={styles.figure}>
             <PersonaAvatar persona={persona} size={AVATAR_SIZE.large} isGreyed={isGreyed} />
             <AppText variant="avatarLabel" isMuted isCentered>
-              {persona.name}
+              {breakName(persona.name)}
             </AppText>
           </View>
         ))}
@@ -59,5 +58,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  figure: { width: '20%', alignItems: 'center', gap: SPACING.xs },
+  // As wide as its name, so that five fit in a row and large text wraps between figures.
+  figure: {
+    flexGrow: 1,
+    minWidth: '17%',
+    paddingHorizontal: SPACING.xxs,
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
 });
