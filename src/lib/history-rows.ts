@@ -60,17 +60,20 @@ export function createHistoryRows(record: SubmissionRecord, filter: HistoryFilte
   return matchingPerspective ? [createRow(matchingPerspective)] : [];
 }
 
-/** Returns `rows`, newest first, with the rows of each submission in `records` recomputed. */
+/**
+ * Returns `rows`, newest first, with the rows of each submission in `records` recomputed. If
+ * `records` affects no row, the result is `rows` itself, so that the list does not render again.
+ */
 export function mergeHistoryRows(
   rows: HistoryRow[],
   records: SubmissionRecord[],
   filter: HistoryFilter,
 ): HistoryRow[] {
   const submissionIds = new Set(records.map(({ submission }) => submission.id));
-  return rows
-    .filter(({ submissionId }) => !submissionIds.has(submissionId))
-    .concat(records.flatMap((record) => createHistoryRows(record, filter)))
-    .sort(compareNewestFirst);
+  const otherRows = rows.filter(({ submissionId }) => !submissionIds.has(submissionId));
+  const newRows = records.flatMap((record) => createHistoryRows(record, filter));
+  if (newRows.length === 0 && otherRows.length === rows.length) return rows;
+  return [...otherRows, ...newRows].sort(compareNewestFirst);
 }
 
 function compareNewestFirst(first: HistoryRow, second: HistoryRow): number {

@@ -20,6 +20,7 @@ export type SubmissionIdentity = Pick<Submission, 'id' | 'createdAt'>;
 export interface SubmissionRepository {
   /** Returns the keys of all submissions, newest first, without reading a record. */
   listKeys(): Promise<string[]>;
+  /** Rejects only if storage returns none of `keys`. */
   readRecords(keys: string[]): Promise<{ records: SubmissionRecord[]; unreadableCount: number }>;
   /** Resolves with null if the submission is absent or unreadable. */
   findRecord(submissionId: string): Promise<SubmissionRecord | null>;
@@ -48,13 +49,27 @@ export function createSubmissionRepository(storage: KeyValueStorage): Submission
     return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   }
 
+  /** Returns null for each unreadable record, and nothing for one deleted since it was listed. */
+  async function readBatch(keys: string[]): Promise<(SubmissionRecord | null)[]> {
+    const entries = await storage.multiGet(keys);
+    return entries.flatMap(([, json]) => (json === null ? [] : [parseRecord(json)]));
+  }
+
+  /** One failing key rejects a whole `multiGet`, and AsyncStorage merges concurrent ones. */
+  async function readSeparately(keys: string[]): Promise<(SubmissionRecord | null)[]> {
+    const results: (SubmissionRecord | null)[] = [];
+    for (const key of keys) results.push(...(await readBatch([key]).catch(() => [null])));
+    if (results.every((record) => record === null)) {
+      throw new Error(`Storage returned no record for ${keys.length} keys`);
+    }
+    return results;
+  }
+
   return {
     listKeys: () => runSerially(async () => (await readKeys()).sort().reverse()),
     readRecords: (keys) =>
       runSerially(async () => {
-        const entries = await storage.multiGet(keys);
-        // A null value is a record that was deleted after its key was listed.
-        const results = entries.flatMap(([, json]) => (json === null ? [] : [parseRecord(json)]));
+        const results = await readBatch(keys).catch(() => readSeparately(keys));
         const records = results.filter((record) => record !== null);
         return { records, unreadableCount: results.length - records.length };
       }),

@@ -125,7 +125,7 @@ export function createBillingStore({
     },
     async manageSubscription() {
       try {
-        await billing.manageSubscription();
+        await applyBillingTimeout(billing.manageSubscription());
       } catch (error) {
         showToast({ code: 'billingFailed', errorCode: getBillingErrorCode(error) });
       }

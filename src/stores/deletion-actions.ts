@@ -1,4 +1,5 @@
 import { isFulfilled } from '@/lib/is-fulfilled';
+import { createSerialQueue } from '@/lib/serial-queue';
 import type { DraftRepository } from '@/repositories/draft-repository';
 import type {
   SubmissionIdentity,
@@ -43,15 +44,17 @@ export function createDeletionActions({
   const { updateSettings } = settingsStore.getState();
   const { discardRecord, discardAllRecords } = submissionStore.getState();
   const { removeSubmission, clearRows, loadFirstPage } = historyStore.getState();
+  const runSerially = createSerialQueue();
 
-  async function reportFailure(deletion: Promise<unknown>): Promise<boolean> {
-    const isDeleted = await isFulfilled(deletion);
+  /** Resolves with whether `deleteData` succeeded. It does not run while settings are unread. */
+  async function runDeletion(deleteData: () => Promise<unknown>): Promise<boolean> {
+    const isDeleted = settingsStore.getState().isLoaded && (await isFulfilled(deleteData()));
     if (!isDeleted) showToast({ code: 'deleteFailed' });
     return isDeleted;
   }
 
   async function deleteStoredText(): Promise<boolean> {
-    const isDeleted = await reportFailure(
+    const isDeleted = await runDeletion(() =>
       Promise.all([submissionRepository.deleteAllRecords(), draftRepository.remove()]),
     );
     clearRows();
@@ -75,18 +78,19 @@ export function createDeletionActions({
     deleteStoredText,
     async deleteSubmission(submission) {
       discardRecord(submission.id);
-      const isDeleted = await reportFailure(submissionRepository.deleteRecord(submission));
+      const isDeleted = await runDeletion(() => submissionRepository.deleteRecord(submission));
       if (isDeleted) removeSubmission(submission.id);
       return isDeleted;
     },
     async deleteAllSubmissions() {
       discardAllRecords();
-      if (await reportFailure(submissionRepository.deleteAllRecords())) clearRows();
+      if (await runDeletion(() => submissionRepository.deleteAllRecords())) clearRows();
       else await loadFirstPage();
     },
-    async setKeepHistory(keepHistory) {
-      if (keepHistory === settingsStore.getState().settings.keepHistory) return;
-      await (keepHistory ? enableHistory() : disableHistory());
-    },
+    setKeepHistory: (keepHistory) =>
+      runSerially(async () => {
+        if (keepHistory === settingsStore.getState().settings.keepHistory) return;
+        await (keepHistory ? enableHistory() : disableHistory());
+      }),
   };
 }

@@ -19,7 +19,7 @@ interface DraftState {
   /** Empties the text on screen. The stored draft stays until `saveDraft`. */
   clearText(): void;
   saveDraft(): Promise<void>;
-  /** Saves now if a typing pause is awaited, because timers stop in the background. */
+  /** Saves now if `text` has unsaved changes, because timers stop in the background. */
   flushDraft(): void;
 }
 
@@ -65,6 +65,7 @@ export function createDraftStore({
     },
     clearText() {
       cancelPauseTimer();
+      hasSaveFailed = false;
       set({ text: '' });
     },
     async saveDraft() {
@@ -76,7 +77,7 @@ export function createDraftStore({
       hasSaveFailed = !isSaved;
     },
     flushDraft() {
-      if (pauseTimer === undefined) return;
+      if (pauseTimer === undefined && !hasSaveFailed) return;
       cancelPauseTimer();
       void get().saveDraft();
     },

@@ -46,9 +46,13 @@ export function createEntitlementsStore({
   }
 
   return createStore<EntitlementsState>((set, get) => {
-    async function saveEntitlements(): Promise<void> {
-      const isSaved = await isFulfilled(repository.write(get().entitlements));
-      if (!isSaved) showToast({ code: 'entitlementsSaveFailed' });
+    /** A failure is reported only if it loses a change of ownership since `previous`. */
+    async function saveEntitlements(previous: Entitlements): Promise<void> {
+      const { entitlements } = get();
+      const isSaved = await isFulfilled(repository.write(entitlements));
+      const isChanged =
+        getOwnedProductIds(previous).join() !== getOwnedProductIds(entitlements).join();
+      if (!isSaved && isChanged) showToast({ code: 'entitlementsSaveFailed' });
     }
 
     return {
@@ -65,7 +69,7 @@ export function createEntitlementsStore({
         isStateComplete = true;
         set({ entitlements });
         if (isPreviousKnown) await selectNewPacks(previous, entitlements);
-        await saveEntitlements();
+        await saveEntitlements(previous);
       },
       async grantProduct(productId) {
         const previous = get().entitlements;
@@ -74,7 +78,7 @@ export function createEntitlementsStore({
         set({ entitlements });
         await selectNewPacks(previous, entitlements);
         // An unread cache may hold more than this. The next refresh writes the complete list.
-        if (isStateComplete) await saveEntitlements();
+        if (isStateComplete) await saveEntitlements(previous);
       },
     };
   });

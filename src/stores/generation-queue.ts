@@ -66,6 +66,8 @@ export function createGenerationQueue(generator: Generator, timeoutMs: number): 
     } catch (error) {
       if (isWithheld) return null;
       throw error;
+    } finally {
+      attempt.abort();
     }
   }
 

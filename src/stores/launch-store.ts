@@ -24,6 +24,8 @@ export type LaunchStore = StoreApi<LaunchState>;
 export function createLaunchStore(services: Services, stores: DomainStores): LaunchStore {
   const { appLifecycle, device } = services;
   let isLaunching = false;
+  /** Incremented by `stopApp`. A launch that spans one starts no background work. */
+  let stopCount = 0;
   let appStateSubscription: { remove(): void } | undefined;
 
   function handleAppState(appState: AppStateStatus): void {
@@ -44,6 +46,7 @@ export function createLaunchStore(services: Services, stores: DomainStores): Lau
     async launchApp() {
       if (isLaunching) return;
       isLaunching = true;
+      const initialStopCount = stopCount;
       if (!(await isFulfilled(stores.settings.getState().loadSettings()))) {
         isLaunching = false;
         set({ status: 'failed' });
@@ -55,11 +58,13 @@ export function createLaunchStore(services: Services, stores: DomainStores): Lau
           ? stores.draft.getState().loadDraft()
           : stores.deletion.deleteStoredText(),
       ]);
+      if (stopCount !== initialStopCount) return;
       stores.lock.getState().startLock();
       set({ status: 'ready' });
       startBackgroundWork();
     },
     stopApp() {
+      stopCount += 1;
       appStateSubscription?.remove();
       stores.model.getState().handleAppState('background');
       isLaunching = false;

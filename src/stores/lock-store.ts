@@ -75,7 +75,9 @@ export function createLockStore({
       },
       async unlockApp() {
         // `unavailable` unlocks too: removing the passcode must not lock the user out.
-        if ((await authenticateUser()) !== 'failure') set({ isLocked: false });
+        const isAllowed = (await authenticateUser()) !== 'failure';
+        const hasUserLeft = backgroundPeriod?.isSystemSheet === false;
+        if (isAllowed && !hasUserLeft) set({ isLocked: false });
       },
       async setLockEnabled(isAppLockEnabled) {
         const result = await authenticateUser();

@@ -63,11 +63,11 @@ export function createModelStore({
     return isFulfilled(isMarked ? loadMarker.write(true) : loadMarker.remove());
   }
 
-  async function loadEngine(): Promise<void> {
+  async function loadEngine(isCurrent: () => boolean): Promise<void> {
     isEngineLoading = true;
     try {
       await updateLoadMarker();
-      await generator.load();
+      if (isCurrent()) await generator.load();
     } finally {
       isEngineLoading = false;
       await updateLoadMarker();
@@ -80,7 +80,7 @@ export function createModelStore({
         if (isCurrent()) await modelFile.prepare();
         if (!isCurrent()) return;
         set({ status: 'loading' });
-        await loadEngine();
+        await loadEngine(isCurrent);
         if (!isCurrent()) return;
         set({ status: 'ready' });
         queue.resume();
@@ -101,7 +101,8 @@ export function createModelStore({
       requestId += 1;
       queue.pause();
       set({ status: 'loading', error: null });
-      void isFulfilled(runSerially(() => generator.unload()));
+      // Not queued here: `generator` orders its own calls, and the next stores may share it.
+      void isFulfilled(generator.unload());
     }
 
     return {

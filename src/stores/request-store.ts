@@ -20,7 +20,7 @@ interface RequestState {
   /** The request that waits behind the crisis card. */
   crisisRequest: SubmissionRequest | null;
   submitRequest(request: SubmissionRequest): RequestResult;
-  /** Starts the waiting request, and returns whether there was one. */
+  /** Starts the waiting request, and returns whether there was a valid one. */
   confirmCrisisRequest(): boolean;
   cancelCrisisRequest(): void;
 }
@@ -63,7 +63,8 @@ export function createRequestStore({
     if (request.kind !== 'draft') return;
     draftStore.getState().clearText();
     // The stored draft is the only durable copy of the text until the submission is saved.
-    if (await isSaved) await draftStore.getState().saveDraft();
+    if (!(await isSaved) && draftStore.getState().text === '') draftStore.getState().setText(text);
+    await draftStore.getState().saveDraft();
   }
 
   return createStore<RequestState>((set, get) => ({
@@ -80,7 +81,7 @@ export function createRequestStore({
     },
     confirmCrisisRequest() {
       const { crisisRequest } = get();
-      if (!crisisRequest) return false;
+      if (!crisisRequest || getEntryError(getUserText(crisisRequest)) !== null) return false;
       set({ crisisRequest: null });
       void startRequest(crisisRequest);
       return true;

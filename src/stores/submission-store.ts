@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isFulfilled } from '@/lib/is-fulfilled';
 import { getPersona } from '@/lib/persona-lookup';
+import { createSerialQueue } from '@/lib/serial-queue';
 import {
   isInProgress,
   markInterrupted,
@@ -23,9 +24,10 @@ interface SubmissionState {
   activeId: string | null;
   /** Text of the generating card. It is outside the record so that it is never stored. */
   streamingText: string;
-  /** Replaces the active submission. Resolves with whether the new one reached storage. */
+  /** Replaces the active submission. Resolves with false if its first write failed. */
   startSubmission(record: SubmissionRecord): Promise<boolean>;
   retryPerspective(order: number): void;
+  /** Changes the state only after the write has succeeded. */
   toggleBookmark(submissionId: string, order: number): Promise<void>;
   /** Resolves with whether the record exists, and rejects if storage cannot be read. */
   openRecord(submissionId: string): Promise<boolean>;
@@ -61,6 +63,10 @@ export function createSubmissionStore({
   showToast,
 }: Dependencies): SubmissionStore {
   const isHistoryEnabled = (): boolean => selectIsHistoryEnabled(settingsStore.getState());
+  /** Each save takes the record as it is when its turn comes, never an older snapshot. */
+  const runSerially = createSerialQueue();
+  /** Incremented by every discard. A read that spans one may have returned a deleted record. */
+  let discardCount = 0;
 
   return createStore<SubmissionState>((set, get) => {
     function setRecord(record: SubmissionRecord): void {
@@ -74,13 +80,24 @@ export function createSubmissionStore({
       if (record) setRecord(updatePerspective(record, order, changes));
     }
 
-    async function saveRecord(submissionId: string): Promise<boolean> {
-      const record = get().recordsById[submissionId];
-      if (!record || !isHistoryEnabled()) return false;
+    /** Returns undefined if the record was discarded or history is off. */
+    function findStorableRecord(submissionId: string): SubmissionRecord | undefined {
+      return isHistoryEnabled() ? get().recordsById[submissionId] : undefined;
+    }
+
+    async function writeRecord(record: SubmissionRecord): Promise<boolean> {
       const isSaved = await isFulfilled(repository.saveRecord(record));
       if (isSaved) historyStore.getState().applySavedRecord(record);
       else showToast({ code: 'submissionSaveFailed' });
       return isSaved;
+    }
+
+    /** Resolves with false only if a write was attempted and failed. */
+    function saveRecord(submissionId: string): Promise<boolean> {
+      return runSerially(async () => {
+        const record = findStorableRecord(submissionId);
+        return record ? writeRecord(record) : true;
+      });
     }
 
     function createJob(userText: string, perspective: Perspective): GenerationJob {
@@ -125,28 +142,33 @@ export function createSubmissionStore({
         changePerspective(record.submission.id, order, { status: 'pending', error: null });
         queue.enqueueJobs([createJob(record.submission.text, perspective)]);
       },
-      async toggleBookmark(submissionId, order) {
-        const perspective = get().recordsById[submissionId]?.perspectives[order];
-        if (perspective?.status !== 'done') return;
-        const { isBookmarked } = perspective;
-        changePerspective(submissionId, order, { isBookmarked: !isBookmarked });
-        const isSaved = await saveRecord(submissionId);
-        if (!isSaved) changePerspective(submissionId, order, { isBookmarked });
-      },
+      toggleBookmark: (submissionId, order) =>
+        runSerially(async () => {
+          const record = findStorableRecord(submissionId);
+          const perspective = record?.perspectives[order];
+          if (!record || perspective?.status !== 'done') return;
+          const changes = { isBookmarked: !perspective.isBookmarked };
+          const isSaved = await writeRecord(updatePerspective(record, order, changes));
+          if (isSaved) changePerspective(submissionId, order, changes);
+        }),
       async openRecord(submissionId) {
         if (!isHistoryEnabled()) return false;
         if (Object.hasOwn(get().recordsById, submissionId)) return true;
+        const initialDiscardCount = discardCount;
         const record = await repository.findRecord(submissionId);
+        if (discardCount !== initialDiscardCount) return get().openRecord(submissionId);
         if (record) setRecord(record);
         return record !== null;
       },
       discardRecord(submissionId) {
+        discardCount += 1;
         if (get().activeId === submissionId) stopActiveSubmission();
         const recordsById = { ...get().recordsById };
         delete recordsById[submissionId];
         set({ recordsById });
       },
       discardAllRecords() {
+        discardCount += 1;
         stopActiveSubmission();
         set({ recordsById: {} });
       },
