@@ -1,4 +1,4 @@
-export interface ModelStorage {
+interface ModelStorage {
   /** Free space on the volume that holds the app's data. */
   freeBytes: number;
   /** Space that the user must free before `prepare` can succeed; 0 when there is enough. */

@@ -23,6 +23,7 @@ export const TEXT_STYLES = {
   cardTitle: createStyle(CINZEL, 17, 24),
   section: { ...createStyle(CINZEL, 14, 20), letterSpacing: 0.8 },
   statement: createGaramondStyle(GARAMOND, 30, 36),
+  largePerspective: createGaramondStyle(GARAMOND, 28, 39),
   entry: createGaramondStyle(GARAMOND, 23, 31),
   perspective: createGaramondStyle(GARAMOND, 21, 28),
   preview: createGaramondStyle(GARAMOND, 19, 24),

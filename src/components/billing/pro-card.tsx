@@ -12,6 +12,7 @@ import { SectionCard } from '@/components/ui/section-card';
 import { PRO_PRODUCT_ID } from '@/data/voice-packs';
 import { useAppStore, useIsPro } from '@/hooks/use-app-store';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useIsCompact } from '@/hooks/use-window-size';
 import { SPACING } from '@/theme/sizes';
 
 import { OwnedLabel } from './owned-label';
@@ -22,6 +23,7 @@ export function ProCard(): ReactNode {
   const router = useRouter();
   const { colors } = useAppTheme();
   const isPro = useIsPro();
+  const isCompact = useIsCompact();
   const manageSubscription = useAppStore('billing', (state) => state.manageSubscription);
   const documentLinks = [
     { label: 'Terms', onPress: () => router.navigate('/terms') },
@@ -34,7 +36,11 @@ export function ProCard(): ReactNode {
       <View style={styles.content}>
         <View style={styles.header}>
           <View style={styles.title}>
-            <AppText role="heading" variant="headline" color={colors.primary}>
+            <AppText
+              role="heading"
+              variant={isCompact ? 'title' : 'headline'}
+              color={colors.primary}
+            >
               Otherwise Pro
             </AppText>
             <AppText variant="tagline" isMuted>
@@ -42,7 +48,7 @@ export function ProCard(): ReactNode {
             </AppText>
           </View>
           <Medallion
-            size={76}
+            size={isCompact ? 60 : 76}
             color={colors.primary}
             renderGlyph={(size) => (
               <Icon name="crown" color={colors.primary} size={size} weight="duotone" />

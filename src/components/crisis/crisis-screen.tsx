@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useStores } from '@/hooks/use-app-context';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsCompact } from '@/hooks/use-window-size';
 import { SPACING } from '@/theme/sizes';
 
 import { ContactButtons } from './contact-buttons';
@@ -38,18 +38,7 @@ export function CrisisScreen(): ReactNode {
   return (
     <Screen testID="crisis-screen">
       <HeaderBar exit={{ kind: 'close', onPress: goBack }} />
-      <ScreenBody
-        footer={
-          hasRequest && (
-            <Button
-              label="Continue to perspectives"
-              variant="text"
-              color={colors.onSurfaceVariant}
-              onPress={continueToReader}
-            />
-          )
-        }
-      >
+      <ScreenBody>
         {!isCompact && (
           <Medallion
             size={120}
@@ -63,7 +52,12 @@ export function CrisisScreen(): ReactNode {
         <AppText role="heading" variant={isCompact ? 'entry' : 'statement'} isCentered>
           {'This sounds heavy.\nYou deserve a real person.'}
         </AppText>
-        <AppText variant={isCompact ? 'body' : 'lead'} isMuted isCentered style={styles.message}>
+        <AppText
+          variant={isCompact ? 'body' : 'lead'}
+          isMuted
+          isCentered
+          style={!isCompact && styles.message}
+        >
           If you are thinking about hurting yourself, someone is ready to listen right now.
         </AppText>
         <ContactButtons />
@@ -81,6 +75,16 @@ export function CrisisScreen(): ReactNode {
             onPress={() => setOpenSheet('grounding')}
           />
         </View>
+        {hasRequest && (
+          // Last in the scrolling content, so that it never hides a way to get help.
+          <Button
+            label="Continue to perspectives"
+            variant="text"
+            color={colors.onSurfaceVariant}
+            onPress={continueToReader}
+            style={styles.continue}
+          />
+        )}
       </ScreenBody>
       <Sheet isOpen={openSheet === 'helplines'} title="Helplines" onClose={closeSheet}>
         <HelplineList />
@@ -93,5 +97,6 @@ export function CrisisScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  continue: { marginTop: 'auto' },
   message: { marginBottom: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useIsCompact } from '@/hooks/use-window-size';
 import { applyOpacity, OPACITY } from '@/theme/colors';
 import { ICON_SIZE, RADIUS, SIZE, SPACING } from '@/theme/sizes';
 import { LIMITED_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
@@ -18,6 +19,7 @@ function SearchField(): ReactNode {
   const appliedQuery = useAppStore('history', (state) => state.filter.query);
   const setFilter = useAppStore('history', (state) => state.setFilter);
   const [query, setQuery] = useState(appliedQuery);
+  const isCompact = useIsCompact();
   const [isFocused, setIsFocused] = useState(false);
 
   useEffect(() => {
@@ -40,7 +42,7 @@ function SearchField(): ReactNode {
       <Icon name="search" color={colors.onSurfaceVariant} size={ICON_SIZE.medium} />
       <TextInput
         aria-label="Search your thoughts"
-        placeholder="Search your thoughts"
+        placeholder={isCompact ? 'Search' : 'Search your thoughts'}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         selectionColor={applyOpacity(colors.primary, OPACITY.accentBorder)}

@@ -37,7 +37,7 @@ function SubmissionToolbar({ submission }: { submission: Submission }): ReactNod
   return (
     <View style={styles.toolbar}>
       <AppText
-        variant="caption"
+        variant="footnote"
         isMuted
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.date}
@@ -46,7 +46,7 @@ function SubmissionToolbar({ submission }: { submission: Submission }): ReactNod
       </AppText>
       <Button
         label="Run again"
-        icon="retry"
+
         variant="text"
         isSmall
         onPress={() => submitRequest({ kind: 'rerun', userText: submission.text })}

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AvatarStack } from '@/components/personas/avatar-stack';
 import { AppText } from '@/components/ui/app-text';
-import { useIsCompact } from '@/hooks/use-is-compact';
-import { SPACING } from '@/theme/sizes';
+import { useWindowSize } from '@/hooks/use-window-size';
+import { AVATAR_SIZE, SPACING } from '@/theme/sizes';
 
-import { PersonaOrbit } from './persona-orbit';
+import { ORBIT_PERSONAS, PersonaOrbit } from './persona-orbit';
 
 export function BrandHeader(): ReactNode {
-  const isCompact = useIsCompact();
+  const windowSize = useWindowSize();
+  const isCompact = windowSize === 'compact';
   return (
     <View style={styles.header}>
-      <PersonaOrbit size={isCompact ? 132 : 264} />
+      {isCompact ? (
+        <AvatarStack personas={ORBIT_PERSONAS} size={AVATAR_SIZE.medium} />
+      ) : (
+        <PersonaOrbit size={windowSize === 'expanded' ? 400 : 264} />
+      )}
       <View>
         <AppText role="heading" variant={isCompact ? 'display' : 'wordmark'} isCentered>
           Otherwise
@@ -25,5 +31,5 @@ export function BrandHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingVertical: SPACING.sm },
+  header: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
 });

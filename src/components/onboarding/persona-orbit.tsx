@@ -8,7 +8,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { getPersona } from '@/lib/persona-lookup';
 import { RADIUS } from '@/theme/sizes';
 
-const ORBIT_PERSONAS = [
+export const ORBIT_PERSONAS = [
   'dog',
   'stoic',
   'grandma',

@@ -10,6 +10,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import type { Perspective, PerspectiveError } from '@/lib/submission';
 import { SPACING } from '@/theme/sizes';
 
+import { useCardSizes } from './card-sizes';
 import type { PagingActions } from './paging-actions';
 
 const FAILURE_MESSAGES: Record<PerspectiveError, string> = {
@@ -27,13 +28,14 @@ export function getFailureMessage({ error }: Perspective): string {
 /** The only component that subscribes to the streaming text. */
 function StreamingText(): ReactNode {
   const { colors } = useAppTheme();
+  const { textVariant } = useCardSizes();
   const text = useAppStore('submission', (state) => state.streamingText);
   return (
     <>
       {text !== '' && (
-        <AppText variant="perspective" testID="streaming-text">
+        <AppText variant={textVariant} testID="streaming-text">
           {text}
-          <AppText aria-hidden variant="perspective" color={colors.primary}>
+          <AppText aria-hidden variant={textVariant} color={colors.primary}>
             {'\u00A0|'}
           </AppText>
         </AppText>
@@ -61,6 +63,7 @@ export function PerspectiveBody({
   pagingActions,
 }: PerspectiveBodyProps): ReactNode {
   const retryPerspective = useAppStore('submission', (state) => state.retryPerspective);
+  const { textVariant } = useCardSizes();
   switch (perspective.status) {
     case 'pending':
       return <Placeholder isReadOnly={isReadOnly} />;
@@ -68,7 +71,7 @@ export function PerspectiveBody({
       return <StreamingText />;
     case 'done':
       return (
-        <AppText variant="perspective" testID="perspective-text" {...pagingActions}>
+        <AppText variant={textVariant} testID="perspective-text" {...pagingActions}>
           {perspective.text}
         </AppText>
       );

@@ -6,12 +6,13 @@ import { AppText } from '@/components/ui/app-text';
 import { Ornament } from '@/components/ui/ornament';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { useIsCompact } from '@/hooks/use-is-compact';
+
 import { getPersona } from '@/lib/persona-lookup';
 import type { Perspective } from '@/lib/submission';
 import { SPACING } from '@/theme/sizes';
 
 import { CardFooter } from './card-footer';
+import { useCardSizes } from './card-sizes';
 import { PageFrame } from './page-frame';
 import { createPagingActions } from './paging-actions';
 import { getFailureMessage, PerspectiveBody } from './perspective-body';
@@ -38,7 +39,7 @@ export function PerspectiveCard({
 }: PerspectiveCardProps): ReactNode {
   const persona = getPersona(perspective.personaId);
   const color = useAppTheme().accents[persona.accent];
-  const isCompact = useIsCompact();
+  const { medallionSize, nameVariant } = useCardSizes();
   const pagingActions = createPagingActions(moveBy);
   const outcomeText = getOutcomeText(perspective);
   useAnnouncement(isCurrent && outcomeText !== null ? `${persona.name}. ${outcomeText}` : null);
@@ -58,11 +59,11 @@ export function PerspectiveCard({
       )}
     >
       <View style={styles.heading}>
-        <PersonaMedallion persona={persona} size={isCompact ? 68 : 128} />
+        <PersonaMedallion persona={persona} size={medallionSize} />
         <AppText
           role="heading"
           testID="persona-name"
-          variant={isCompact ? 'title' : 'headline'}
+          variant={nameVariant}
           color={color}
           isCentered
           {...pagingActions}

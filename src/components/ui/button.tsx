@@ -5,6 +5,7 @@ import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { applyOpacity, OPACITY } from '@/theme/colors';
 import { ICON_SIZE, SIZE, SPACING } from '@/theme/sizes';
+import { LIMITED_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -75,6 +76,7 @@ export function Button({
           variant={isSmall ? 'label' : 'button'}
           color={contentColor}
           isCentered
+          {...(isSmall && { maxFontSizeMultiplier: LIMITED_FONT_SCALE })}
           style={styles.label}
         >
           {label}
@@ -92,10 +94,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  smallContent: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.lg },
+  smallContent: { minHeight: SIZE.touchTarget },
   textContent: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
 });

@@ -23,7 +23,12 @@ export function LinkRow({ links, color, isCentered }: LinkRowProps): ReactNode {
           onPress={onPress}
           style={({ pressed }) => [styles.link, pressed && styles.pressed]}
         >
-          <AppText variant="captionStrong" color={color} style={styles.label}>
+          <AppText
+            variant="captionStrong"
+            color={color}
+            isCentered={isCentered}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </Pressable>

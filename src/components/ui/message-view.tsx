@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsCompact } from '@/hooks/use-window-size';
 import { SIZE, SPACING } from '@/theme/sizes';
 
 import { AppText } from './app-text';

@@ -11,6 +11,7 @@ import { formatCount, formatList } from '@/lib/format';
 import { getPersona } from '@/lib/persona-lookup';
 import { FREE_PERSONA_COUNT } from '@/lib/persona-selection';
 import { AVATAR_SIZE, SIZE, SPACING } from '@/theme/sizes';
+import { LIMITED_FONT_SCALE } from '@/theme/typography';
 
 /** Decoration. The free draw happens on Generate. */
 const DECORATIVE_PERSONAS = ['dog', 'stoic', 'grandma', 'comedian', 'alien'].map(getPersona);
@@ -33,6 +34,7 @@ function SelectedAudience(): ReactNode {
         <AppText
           variant="caption"
           isMuted
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.audience}
         >{`${audience} will answer`}</AppText>
       </View>
@@ -56,6 +58,7 @@ export function AudienceRow(): ReactNode {
       <AppText
         variant="caption"
         isMuted
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.freeLabel}
       >{`${FREE_PERSONA_COUNT} random perspectives`}</AppText>
     </View>

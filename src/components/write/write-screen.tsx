@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsCompact } from '@/hooks/use-window-size';
 import { useSubmitRequest } from '@/hooks/use-submit-request';
 import { detectCrisis } from '@/lib/crisis';
 import { getEntryError } from '@/lib/entry-validation';
@@ -23,7 +23,7 @@ import { AudienceRow } from './audience-row';
 import { EntryField } from './entry-field';
 
 /** With the keyboard open on a small phone, one line of text and the counter must still fit. */
-const MIN_FIELD_HEIGHT = { withKeyboard: 96, withoutKeyboard: 180 };
+const MIN_FIELD_HEIGHT = { withKeyboard: 96, withoutKeyboard: 140 };
 
 function Introduction(): ReactNode {
   const status = useAppStore('model', (state) => state.status);
