@@ -18,12 +18,24 @@ const REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 const FOLDED_PATTERN = new RegExp(`[\\u0300-\\u036f${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
+
+/** A search folds every stored text, which is mostly ASCII with a few recurring characters. */
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  const foldedCharacter =
+    foldedCharacters.get(character) ??
+    character
+      .normalize('NFD')
+      .toLowerCase()
+      .replace(FOLDED_PATTERN, (part) => REPLACEMENTS[part] ?? '');
+  foldedCharacters.set(character, foldedCharacter);
+  return foldedCharacter;
+}
 
 function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(FOLDED_PATTERN, (character) => REPLACEMENTS[character] ?? '');
+  return text.replace(NON_ASCII_PATTERN, foldCharacter).toLowerCase();
 }
 
 export function getSearchTerms(query: string): string[] {

@@ -42,7 +42,7 @@ interface Dependencies {
   showToast: ShowToast;
 }
 
-export function selectIsBillingBusy(state: BillingState): boolean {
+function selectIsBillingBusy(state: BillingState): boolean {
   return state.purchasingProductId !== null || state.isRestoring;
 }
 

@@ -14,8 +14,8 @@ import type { SubmissionRepository } from '@/repositories/submission-repository'
 import { selectIsHistoryEnabled, type SettingsStore } from './settings-store';
 
 /** Records read between two yields to the event loop. */
-const BATCH_SIZE = 10;
-const PAGE_SIZE = 30;
+const BATCH_SIZE = 20;
+const PAGE_SIZE = 40;
 
 interface HistoryState {
   status: 'loading' | 'ready' | 'failed';
