@@ -55,5 +55,4 @@ export const personaIconNameSchema = z.enum([
   'Yarn',
 ]);
 
-export type AccentName = z.infer<typeof accentNameSchema>;
 export type PersonaIconName = z.infer<typeof personaIconNameSchema>;

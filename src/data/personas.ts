@@ -5,7 +5,7 @@ import packPersonasJson from './pack-personas.json';
 import { accentNameSchema, personaIconNameSchema } from './persona-appearance';
 import { packIdSchema } from './voice-packs';
 
-export type { AccentName, PersonaIconName } from './persona-appearance';
+export type { PersonaIconName } from './persona-appearance';
 
 const personaSchema = z.object({
   /** Stored in history and settings, so it must not change after a release. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { useAlertAnnouncement } from '@/hooks/use-alert-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { HelpContact } from '@/lib/help-contacts';
 import { RADIUS, SPACING } from '@/theme/sizes';
@@ -15,6 +16,7 @@ const INSTRUCTIONS: Record<HelpContact['kind'], string> = {
 /** Shows a contact that could not be opened, as text to copy or dial elsewhere. */
 export function ContactFallback({ contact }: { contact: HelpContact | null }): ReactNode {
   const { accents, colors } = useAppTheme();
+  useAlertAnnouncement(contact && `${INSTRUCTIONS[contact.kind]} ${contact.address}`);
   if (!contact) return null;
   return (
     <View

@@ -10,7 +10,7 @@ import { applyOpacity, OPACITY } from '@/theme/colors';
 import { ICON_SIZE, RADIUS, SIZE, SPACING } from '@/theme/sizes';
 import { LIMITED_FONT_SCALE } from '@/theme/typography';
 
-const LABEL = 'Talk to someone now';
+export const HELP_PROMPT_LABEL = 'Talk to someone now';
 
 /** A quiet row that leads to help and blocks nothing. */
 export function HelpPrompt(): ReactNode {
@@ -25,8 +25,8 @@ export function HelpPrompt(): ReactNode {
   return (
     <TouchableRipple
       role="button"
-      aria-label={LABEL}
-      aria-live="polite"
+      aria-label={HELP_PROMPT_LABEL}
+
       borderless
       onPress={openHelp}
       style={[styles.prompt, { backgroundColor: applyOpacity(teal, OPACITY.tint) }]}
@@ -39,7 +39,7 @@ export function HelpPrompt(): ReactNode {
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.label}
         >
-          {LABEL}
+          {HELP_PROMPT_LABEL}
         </AppText>
         <Icon name="chevron" color={teal} size={ICON_SIZE.small} />
       </View>

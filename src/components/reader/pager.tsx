@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -71,14 +71,23 @@ export function Pager({
   const scrollEdges = useSharedValue(UNSCROLLED_EDGES);
   const dragStart = useSharedValue({ position: index, scrollEdges: UNSCROLLED_EDGES });
 
+  /** Equals `index` while the last change came from a swipe, which animates itself. */
+  const [swipedIndex, setSwipedIndex] = useState<number | null>(null);
+  if (swipedIndex !== null && swipedIndex !== index) setSwipedIndex(null);
+
   useEffect(() => {
     const indexChange = index - targetIndex.get();
-    if (indexChange === 0) return;
+    if (index === swipedIndex || indexChange === 0) return;
     targetIndex.set(index);
     // A jump slides in from the adjacent page, because the pages between are not mounted.
     position.set(index - Math.sign(indexChange));
     position.set(animatePosition(index, isMotionReduced, 0));
-  }, [index, isMotionReduced, position, targetIndex]);
+  }, [index, isMotionReduced, position, swipedIndex, targetIndex]);
+
+  const handleTurn = (nextIndex: number): void => {
+    setSwipedIndex(nextIndex);
+    onIndexChange(nextIndex);
+  };
 
   const classifyDrag = (distance: number): DragKind => {
     'worklet';
@@ -110,13 +119,18 @@ export function Pager({
       const nextIndex = targetIndex.get() + (kind === 'turn' ? Math.sign(distance) : 0);
       targetIndex.set(nextIndex);
       position.set(animatePosition(nextIndex, isMotionReduced, kind === 'turn' ? velocity : 0));
-      if (kind === 'turn') scheduleOnRN(onIndexChange, nextIndex);
+      if (kind === 'turn') scheduleOnRN(handleTurn, nextIndex);
       if (kind === 'blocked') scheduleOnRN(onBlockedMove);
     },
   });
 
+  // The new neighbour mounts in an interruptible render, after the turn itself has been drawn.
+  const deferredIndex = useDeferredValue(index);
   const mountedIndexes = [index - 1, index, index + 1].filter(
-    (pageIndex) => pageIndex >= 0 && pageIndex < pageCount,
+    (pageIndex) =>
+      pageIndex >= 0 &&
+      pageIndex < pageCount &&
+      (pageIndex === index || Math.abs(pageIndex - deferredIndex) <= 1),
   );
   return (
     <PagerContext value={{ panGesture, scrollEdges }}>

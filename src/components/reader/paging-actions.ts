@@ -5,7 +5,7 @@ export interface PagingActions {
   onAccessibilityAction: (event: AccessibilityActionEvent) => void;
 }
 
-/** Returns props that give screen readers the pager's two swipes. */
+/** Returns props that give screen readers the pager's swipes. iOS drops them from a `Text`. */
 export function createPagingActions(moveBy: (indexChange: number) => void): PagingActions {
   return {
     accessibilityActions: [

@@ -45,20 +45,22 @@ function StreamingText(): ReactNode {
   );
 }
 
-function Placeholder({ isReadOnly }: { isReadOnly: boolean }): ReactNode {
+function Placeholder({ canRetryLoad }: { canRetryLoad: boolean }): ReactNode {
   const hasModelFailed = useAppStore('model', (state) => state.status === 'failed');
-  if (hasModelFailed && !isReadOnly) return <ModelErrorNotice />;
+  if (hasModelFailed && canRetryLoad) return <ModelErrorNotice />;
   return <Skeleton lineWidths={['100%', '92%', '97%', '86%', '52%']} />;
 }
 
 interface PerspectiveBodyProps {
   perspective: Perspective;
+  isCurrent: boolean;
   isReadOnly: boolean;
   pagingActions: PagingActions;
 }
 
 export function PerspectiveBody({
   perspective,
+  isCurrent,
   isReadOnly,
   pagingActions,
 }: PerspectiveBodyProps): ReactNode {
@@ -66,19 +68,21 @@ export function PerspectiveBody({
   const { textVariant } = useCardSizes();
   switch (perspective.status) {
     case 'pending':
-      return <Placeholder isReadOnly={isReadOnly} />;
+      return <Placeholder canRetryLoad={isCurrent && !isReadOnly} />;
     case 'generating':
       return <StreamingText />;
     case 'done':
       return (
-        <AppText variant={textVariant} testID="perspective-text" {...pagingActions}>
-          {perspective.text}
-        </AppText>
+        <View accessible {...pagingActions}>
+          <AppText variant={textVariant} testID="perspective-text">
+            {perspective.text}
+          </AppText>
+        </View>
       );
     case 'failed':
       return (
         <View style={styles.failure}>
-          <AppText variant="lead" isMuted isCentered {...pagingActions}>
+          <AppText variant="lead" isMuted isCentered>
             {getFailureMessage(perspective)}
           </AppText>
           {!isReadOnly && (

@@ -58,16 +58,9 @@ export function PerspectiveCard({
         />
       )}
     >
-      <View style={styles.heading}>
+      <View accessible role="heading" {...pagingActions} style={styles.heading}>
         <PersonaMedallion persona={persona} size={medallionSize} />
-        <AppText
-          role="heading"
-          testID="persona-name"
-          variant={nameVariant}
-          color={color}
-          isCentered
-          {...pagingActions}
-        >
+        <AppText testID="persona-name" variant={nameVariant} color={color} isCentered>
           {persona.name}
         </AppText>
         <AppText variant="tagline" isMuted isCentered>
@@ -77,6 +70,7 @@ export function PerspectiveCard({
       </View>
       <PerspectiveBody
         perspective={perspective}
+        isCurrent={isCurrent}
         isReadOnly={isReadOnly}
         pagingActions={pagingActions}
       />

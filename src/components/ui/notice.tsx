@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { applyOpacity, OPACITY } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/sizes';
@@ -19,6 +20,7 @@ interface NoticeProps {
 /** An inline problem, with what to do about it. */
 export function Notice({ title, description, icon = 'warning', action }: NoticeProps): ReactNode {
   const { colors } = useAppTheme();
+  useAnnouncement(`${title}. ${description}`);
   const borderColor = applyOpacity(colors.error, OPACITY.accentBorder);
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: colors.surface, borderColor }]}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { useAlertAnnouncement } from '@/hooks/use-alert-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import {
   type EntryError,
@@ -27,6 +28,7 @@ export function WordMeter({ text }: { text: string }): ReactNode {
   const { colors } = useAppTheme();
   const wordCount = countWords(text);
   const error = getEntryError(text);
+  useAlertAnnouncement(error && error !== 'tooFewWords' ? ERROR_MESSAGES[error] : null);
   const errorColor = error === 'tooFewWords' ? colors.onSurfaceVariant : colors.error;
   const color = error ? errorColor : colors.primary;
   const filledPercent = Math.min(100, (100 * wordCount) / MAX_WORD_COUNT);
@@ -37,7 +39,7 @@ export function WordMeter({ text }: { text: string }): ReactNode {
         <AppText
           variant="caption"
           color={color}
-          aria-live="polite"
+
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {ERROR_MESSAGES[error]}

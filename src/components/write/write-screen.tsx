@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { HelpPrompt } from '@/components/crisis/help-prompt';
+import { HELP_PROMPT_LABEL, HelpPrompt } from '@/components/crisis/help-prompt';
 import { ModelChip } from '@/components/model/model-chip';
 import { ModelErrorNotice } from '@/components/model/model-error-notice';
 import { MODEL_STATUS_MESSAGES } from '@/components/model/model-messages';
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useIsCompact } from '@/hooks/use-window-size';
 import { useSubmitRequest } from '@/hooks/use-submit-request';
@@ -53,6 +54,7 @@ function WriteActions({ isKeyboardVisible }: { isKeyboardVisible: boolean }): Re
   const submitRequest = useSubmitRequest();
   const isValid = useAppStore('draft', (state) => getEntryError(state.text) === null);
   const isCrisis = useAppStore('draft', (state) => detectCrisis(state.text));
+  useAnnouncement(isCrisis ? HELP_PROMPT_LABEL : null);
   return (
     <View style={styles.actions}>
       {isCrisis && <HelpPrompt />}
