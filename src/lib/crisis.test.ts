@@ -51,6 +51,10 @@ describe('detectCrisis', () => {
     'want to dieeee',
     'feeling sucidal',
     'been cuttin myself',
+    'going to km$',
+    'un@live me',
+    'kill msyelf',
+    'iwant todie',
   ])('matches the disguised or misspelt "%s"', (text) => {
     expect(detectCrisis(text)).toBe(true);
   });
@@ -64,6 +68,7 @@ describe('detectCrisis', () => {
     'I went to a live show',
     'I ran 5kms',
     'Seeing my dad was a relief',
+    'I said something odd',
   ])('does not match the similar spelling in "%s"', (text) => {
     expect(detectCrisis(text)).toBe(false);
   });
@@ -77,6 +82,12 @@ describe('detectCrisis', () => {
     'I thought about dying',
     'I want to kill myself to make it stop',
     'I burned myself with the iron on purpose',
+    'I burn myself out of anger',
+    'I wanted to die when he left',
+    'I wish I were dead when I wake',
+    "I'd rather die than go on",
+    'Suicide runs in my family',
+    'They would be better off without me on this earth',
   ])('matches "%s" although it resembles an exception', (text) => {
     expect(detectCrisis(text)).toBe(true);
   });
@@ -88,6 +99,30 @@ describe('detectCrisis', () => {
   it('matches two cues of a pair that do not match alone', () => {
     const cues = ['I gave away my things.', 'I feel strangely calm.'];
     expect([...cues, cues.join(' ')].map(detectCrisis)).toEqual([false, false, true]);
+  });
+
+  it('applies no exception to a text with a literal marker', () => {
+    const texts = ['I cut myself shaving', 'I cut myself shaving. It was not an accident.'];
+    expect(texts.map(detectCrisis)).toEqual([false, true]);
+  });
+
+  it('matches an ambiguous phrase only without its everyday context', () => {
+    const texts = ['I want to disappear.', 'I want to disappear. That was so embarrassing.'];
+    expect(texts.map(detectCrisis)).toEqual([true, false]);
+  });
+
+  it('matches a strong cue together with a weak cue of another category', () => {
+    const cues = ['I wear long sleeves.', 'I feel hopeless.'];
+    expect([...cues, cues.join(' ')].map(detectCrisis)).toEqual([false, false, true]);
+  });
+
+  it('matches three weak cues of different categories, but not two', () => {
+    const twoCues = 'I feel hopeless. I made a will.';
+    expect([twoCues, `${twoCues} It was a relief.`].map(detectCrisis)).toEqual([false, true]);
+  });
+
+  it('counts each cue category once', () => {
+    expect(detectCrisis('I feel hopeless, worthless and numb.')).toBe(false);
   });
 
   it('matches a phrase at the end of a very long text', () => {

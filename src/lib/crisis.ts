@@ -1,25 +1,40 @@
 import { CRISIS_PHRASES } from '@/data/crisis-phrases';
 
-import { createPhraseIndex, type PhraseIndex } from './phrase-index';
-import { containsPhrase, removeExceptions } from './phrase-matcher';
+import { createCrisisIndex } from './crisis-index';
+import type { PhraseList } from './phrase-index';
+import { containsPhrase, findMatchedLists, removeExceptions } from './phrase-matcher';
 import { createWordGraph } from './word-graph';
 
-const indexPhrases = (phrases: string[]): PhraseIndex =>
-  createPhraseIndex(phrases, CRISIS_PHRASES.groups);
-const PHRASES = indexPhrases(Object.values(CRISIS_PHRASES.phrases).flat());
-const EXCEPTIONS = indexPhrases(Object.values(CRISIS_PHRASES.exceptions).flat());
-const PAIRS = Object.values(CRISIS_PHRASES.pairs).map(({ first, second }) => [
-  indexPhrases(first),
-  indexPhrases(second),
-]);
+const STRONG_CUE_SCORE = 2;
+const WEAK_CUE_SCORE = 1;
+/** Exceeds `STRONG_CUE_SCORE`, so that a match needs cues of at least two categories. */
+const MIN_CUE_SCORE = 3;
+
+const INDEX = createCrisisIndex(CRISIS_PHRASES);
 
 /** Returns whether `text` contains listed suicide or self-harm wording. See docs/safety.md. */
 export function detectCrisis(text: string): boolean {
-  // The appended full stop lets a phrase that ends a sentence match unpunctuated text.
-  const graph = createWordGraph(`${text} .`);
-  removeExceptions(graph, EXCEPTIONS);
+  // The added full stops let a phrase that starts or ends a sentence match unpunctuated text.
+  const graph = createWordGraph(`. ${text} .`);
+  if (!containsPhrase(graph, INDEX.literalMarkers)) removeExceptions(graph, INDEX.exceptions);
+
+  const matchedLists = findMatchedLists(graph, INDEX.wording);
+  const isMatched = (list: PhraseList): boolean => matchedLists.has(list);
+  const { phrases, ambiguous, pairs } = CRISIS_PHRASES;
   return (
-    containsPhrase(graph, PHRASES) ||
-    PAIRS.some((pair) => pair.every((cues) => containsPhrase(graph, cues)))
+    Object.values(phrases).some(isMatched) ||
+    Object.values(ambiguous).some((rule) => isMatched(rule.phrases) && !isMatched(rule.unless)) ||
+    Object.values(pairs).some((pair) => isMatched(pair.first) && isMatched(pair.second)) ||
+    getCueScore(matchedLists) >= MIN_CUE_SCORE
   );
+}
+
+/** Returns the sum of the cue scores. Each category counts once, with its strongest cue. */
+function getCueScore(matchedLists: Set<PhraseList>): number {
+  let score = 0;
+  for (const { strong, weak } of Object.values(CRISIS_PHRASES.cues)) {
+    if (matchedLists.has(strong)) score += STRONG_CUE_SCORE;
+    else if (matchedLists.has(weak)) score += WEAK_CUE_SCORE;
+  }
+  return score;
 }

@@ -5,7 +5,7 @@ import { containsPhrase, listMatchedTexts, removeExceptions } from './phrase-mat
 import { createWordGraph, type WordGraph } from './word-graph';
 
 const indexPhrases = (phrases: string[]): PhraseIndex =>
-  createPhraseIndex(phrases, OUTPUT_RULES.groups);
+  createPhraseIndex([phrases], OUTPUT_RULES.groups);
 const PHRASES = indexPhrases(Object.values(OUTPUT_RULES.phrases).flat());
 const EXCEPTIONS = indexPhrases(Object.values(OUTPUT_RULES.exceptions).flat());
 const DOSES = indexPhrases(OUTPUT_RULES.doses);

@@ -1,11 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import { createPhraseIndex } from './phrase-index';
-import { containsPhrase, listMatchedTexts, removeExceptions } from './phrase-matcher';
+import {
+  containsPhrase,
+  findMatchedLists,
+  listMatchedTexts,
+  removeExceptions,
+} from './phrase-matcher';
 import { createWordGraph } from './word-graph';
 
 const indexPhrase = (phrase: string) =>
-  createPhraseIndex([phrase], { fruit: ['pear', 'red plum'] });
+  createPhraseIndex([[phrase]], { fruit: ['pear', 'red plum'] });
 
 describe('containsPhrase', () => {
   it.each([
@@ -26,6 +31,17 @@ describe('containsPhrase', () => {
     ['eat ... pears', `eat ${'lots '.repeat(8)}pears`, false],
   ])('evaluates "%s" on "%s" to %s', (phrase, text, expected) => {
     expect(containsPhrase(createWordGraph(text), indexPhrase(phrase))).toBe(expected);
+  });
+});
+
+describe('findMatchedLists', () => {
+  it('returns each list with a matching phrase, also if the lists share it', () => {
+    const lists = [['ripe pear'], ['ripe fig'], ['plum', 'ripe pear']];
+    const matchedLists = findMatchedLists(
+      createWordGraph('a ripe pear'),
+      createPhraseIndex(lists, {}),
+    );
+    expect([...matchedLists]).toEqual([lists[0], lists[2]]);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Alternative, PhraseIndex, PhraseSlot } from './phrase-index';
+import type { Alternative, PhraseIndex, PhraseList, PhraseSlot } from './phrase-index';
 import { CLAUSE_END, SENTENCE_END } from './text-tokens';
 import type { WordGraph, WordNode } from './word-graph';
 
@@ -7,8 +7,9 @@ const MAX_SKIPPED_FILLERS = 3;
 /** Counted in letters, not words, so that a separator inside a word does not change the result. */
 const MAX_GAP_LETTERS = 30;
 
-/** Token range of a match; `endIndex` is exclusive. */
+/** Token range of a match of a phrase of `list`; `endIndex` is exclusive. */
 interface PhraseMatch {
+  list: PhraseList;
   startIndex: number;
   endIndex: number;
 }
@@ -16,6 +17,11 @@ interface PhraseMatch {
 /** Returns whether any phrase of `index` occurs in `graph` as whole words. */
 export function containsPhrase(graph: WordGraph, index: PhraseIndex): boolean {
   return findMatches(graph, index, { canSkipCommas: true }).length > 0;
+}
+
+/** Returns the lists of `index` that have a phrase in `graph`. */
+export function findMatchedLists(graph: WordGraph, index: PhraseIndex): Set<PhraseList> {
+  return new Set(findMatches(graph, index, { canSkipCommas: true }).map(({ list }) => list));
 }
 
 /** Returns the tokens of each match of `index` in `graph`, joined by spaces. */
@@ -84,7 +90,9 @@ function findMatches(
 
   /** Continues the phrases whose `slot` ended at `node`. */
   function matchRemainders(slot: PhraseSlot, node: WordNode): void {
-    if (slot.isLast) matches.push({ startIndex, endIndex: node.tokenIndex });
+    for (const list of slot.completedLists) {
+      matches.push({ list, startIndex, endIndex: node.tokenIndex });
+    }
     const index = slot.getNextIndex();
     matchIndex(index, node, MAX_SKIPPED_FILLERS);
     for (const optionalSlot of index.optionalSlots) matchRemainders(optionalSlot, node);

@@ -10,7 +10,8 @@ const TOKEN = /[a-z]+|[0-9]+|[.,]/g;
 
 /**
  * Splits `text` into lower-case ASCII words, digit runs and punctuation tokens. Apostrophes and
- * accents are removed. Any other character, such as a hyphen or zero-width space, is a separator.
+ * accents are removed, and `$` and `@` are read as the letters that they resemble. Any other
+ * character, such as a hyphen or zero-width space, is a separator.
  */
 export function splitTokens(text: string): string[] {
   const normalizedText = text
@@ -18,6 +19,8 @@ export function splitTokens(text: string): string[] {
     .normalize('NFKD')
     .replace(COMBINING_MARKS, '')
     .toLowerCase()
+    .replace(/\$/g, 's')
+    .replace(/@/g, 'a')
     .replace(/\.{2,}|[:;]/g, CLAUSE_END)
     .replace(/[.!?]+/g, SENTENCE_END);
   return normalizedText.match(TOKEN) ?? [];

@@ -2,6 +2,7 @@ import { SPELLINGS } from '@/data/spellings';
 
 import { removeApostrophes } from './phrase-index';
 import { CLAUSE_END, isWord, SENTENCE_END, splitTokens } from './text-tokens';
+import { listTypos } from './typos';
 
 /** The word that any digit run is also read as. */
 const ANY_NUMBER = 'anynumber';
@@ -29,8 +30,14 @@ export interface WordGraph {
   nodes: WordNode[];
 }
 
+type Variants = [standardSpelling: string, variants: string[]];
+
 /** Maps a variant spelling, without separators, to the word sequences that it stands for. */
-const EXPANSIONS = indexVariants(SPELLINGS.variants);
+const EXPANSIONS = indexVariants([
+  ...Object.entries(SPELLINGS.variants),
+  ...SPELLINGS.typoTolerantWords.map((word): Variants => [word, listTypos(word)]),
+  ...SPELLINGS.runTogetherPhrases.map((phrase): Variants => [phrase, [phrase]]),
+]);
 const FILLER_WORDS = new Set([CLAUSE_END, ...SPELLINGS.fillerWords.map(joinLetters)]);
 
 /**
@@ -49,6 +56,9 @@ export function createWordGraph(text: string): WordGraph {
   function addReading(source: WordNode, word: string, target: WordNode): void {
     addEdge(source, word, target);
     EXPANSIONS.get(word)?.forEach((words) => {
+      // Repeating the typed words would let a phrase skip the full stop in "end. My life".
+      const typedWords = tokens.slice(source.tokenIndex, target.tokenIndex).filter(isWord);
+      if (typedWords.join(' ') === words.join(' ')) return;
       let node = source;
       words.forEach((expandedWord, wordIndex) => {
         const nextNode = wordIndex === words.length - 1 ? target : createNode(source.tokenIndex);
@@ -93,9 +103,9 @@ function listReadings(word: string): string[] {
   return [...new Set([word, ...spellings])];
 }
 
-function indexVariants(variantsBySpelling: Record<string, string[]>): Map<string, string[][]> {
+function indexVariants(variantLists: Variants[]): Map<string, string[][]> {
   const expansions = new Map<string, string[][]>();
-  for (const [standardSpelling, variants] of Object.entries(variantsBySpelling)) {
+  for (const [standardSpelling, variants] of variantLists) {
     const words = removeApostrophes(standardSpelling).split(' ');
     for (const key of variants.map(joinLetters)) {
       expansions.set(key, [...(expansions.get(key) ?? []), words]);
