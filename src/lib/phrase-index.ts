@@ -58,7 +58,8 @@ function indexRemainders(phrases: Remainder[], groups: WordGroups): PhraseIndex 
     }
     if (source.startsWith('[')) index.optionalSlots.push(slot);
     for (const entry of listEntries(source, groups)) {
-      const words = entry.split(' ');
+      // Skipping `split` for one-word entries shortens indexing.
+      const words = entry.includes(' ') ? entry.split(' ') : [entry];
       appendValue(index.alternativesByFirstWord, words[0]!, { words, slot });
     }
   });
