@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { BUILT_IN_PERSONAS } from '@/data/personas';
 
@@ -136,6 +137,15 @@ describe('crisis card', () => {
     openUrl.mockRejectedValue(new Error('No app handles the URL'));
     await pressButton('Call 116 123');
     expect(screen.getByText('116 123')).toHaveProp('selectable', true);
+  });
+
+  it('announces the number when the link cannot open', async () => {
+    const { openUrl } = await showCrisisCard('GB');
+    openUrl.mockRejectedValue(new Error('No app handles the URL'));
+    await pressButton('Call 116 123');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('116 123'),
+    );
   });
 
   it('offers the helplines of other countries', async () => {

@@ -8,7 +8,6 @@ export const getHeading = (name: string | RegExp) => screen.getByRole('heading',
 export const queryHeading = (name: string | RegExp) => screen.queryByRole('heading', { name });
 export const getSwitch = (name: string) => screen.getByRole('switch', { name });
 export const getEntryInput = () => screen.getByLabelText('Your thought');
-export const queryEntryInput = () => screen.queryByLabelText('Your thought');
 export const getToast = () => screen.getByTestId('toast');
 
 /** Returns the Reader's position, such as "2 of 5". */
