@@ -12,10 +12,11 @@ async function startDevelopment(): Promise<void> {
   );
   const server = modelPath ? await startModelServer({ modelPath, port: 0 }) : null;
   try {
-    await runExpo(
-      ['start', 'dev', '--dev-client', '--web', ...process.argv.slice(2)],
-      server ? { EXPO_PUBLIC_MODEL_SERVER_URL: server.url } : {},
-    );
+    await runExpo(['start', 'dev', '--dev-client', '--web', ...process.argv.slice(2)], {
+      // A lazy chunk's URL is relative to dev/, so a phone could not fetch one from ../src.
+      EXPO_NO_METRO_LAZY: '1',
+      ...(server && { EXPO_PUBLIC_MODEL_SERVER_URL: server.url }),
+    });
   } finally {
     await server?.close();
   }
