@@ -8,7 +8,7 @@ export const test = base.extend<
   { previewUrl: string }
 >({
   previewUrl: [
-    async ({}, provide) => {
+    async ({ browserName: _browserName }, provide) => {
       const server = await startPreviewServer();
       await provide(server.url);
       server.close();

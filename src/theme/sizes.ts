@@ -14,4 +14,5 @@ export const SIZE = {
   maxDialogWidth: 440,
   /** Windows lower than this get smaller illustrations. */
   compactWindowHeight: 700,
+  expandedWindowHeight: 1000,
 } as const;
