@@ -127,6 +127,15 @@ describe('persona row', () => {
     expect(screen.getAllByRole('tab')[5]).toBeSelected();
   });
 
+  it('continues by swipe after a jump back to a card first reached by swipe', async () => {
+    await launchReader({ isPro: true });
+    await swipeForward();
+    await fireEvent.press(screen.getAllByRole('tab')[6]!);
+    await fireEvent.press(screen.getAllByRole('tab')[1]!);
+    await swipeForward();
+    expect(getPositionLabel()).toBe('3 of 20');
+  });
+
   it('mounts only the current card and its neighbours out of 40', async () => {
     await launchReader({ isPro: true, packIds: VOICE_PACKS.map(({ id }) => id) });
     await fireEvent.press(screen.getAllByRole('tab')[6]!);
