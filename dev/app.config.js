@@ -5,6 +5,7 @@ module.exports = {
   icon: '../assets/images/icon.png',
   android: { package: expo.android.package },
   plugins: [],
+  extra: { router: { sitemap: false } },
   experiments: { ...expo.experiments, typedRoutes: false },
   web: { output: 'single', favicon: '../assets/images/favicon.png' },
 };

@@ -22,6 +22,7 @@ const EXPO_PACKAGES = [
   'expo-linking',
   'expo-local-authentication',
   'expo-localization',
+  'expo-navigation-bar',
   'expo-router',
   'expo-screen-capture',
   'expo-splash-screen',

@@ -10,9 +10,11 @@ import type { ScreenPrivacy } from './screen-privacy';
 const MAX_BLUR_INTENSITY = 1;
 
 export const nativeScreenPrivacy: ScreenPrivacy = {
-  protectScreen(isAppLockEnabled) {
+  async protectScreen(isAppLockEnabled) {
     if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
-    // On Android a config plugin disables the app switcher's screenshot.
-    return isAppLockEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    // On Android a config plugin disables the app switcher's screenshot. The library remembers a
+    // block that a recreated activity's window has lost, so the block is always cleared first.
+    await allowScreenCaptureAsync();
+    if (isAppLockEnabled) await preventScreenCaptureAsync();
   },
 };

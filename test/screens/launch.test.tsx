@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { router } from 'expo-router';
 import { hide } from 'expo-splash-screen';
 
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { DISCLAIMER } from '@/data/documents';
 
 import { createFakeServices } from '../fake-services';
@@ -156,7 +157,7 @@ describe('error boundary', () => {
   it('recovers on Try again', async () => {
     (await crashSettings()).mockRestore();
     await pressButton('Try again');
-    expect(screen.getByRole('tab', { name: 'Write' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Write' })).toBeOnTheScreen();
   });
 
   it('keeps help reachable', async () => {

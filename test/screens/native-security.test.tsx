@@ -44,20 +44,20 @@ describe('nativeScreenPrivacy', () => {
     preventScreenCaptureAsync,
   };
   const CASES = [
-    ['ios', false, 'enableAppSwitcherProtectionAsync'],
-    ['ios', true, 'enableAppSwitcherProtectionAsync'],
-    ['android', false, 'allowScreenCaptureAsync'],
-    ['android', true, 'preventScreenCaptureAsync'],
+    ['ios', false, ['enableAppSwitcherProtectionAsync']],
+    ['ios', true, ['enableAppSwitcherProtectionAsync']],
+    ['android', false, ['allowScreenCaptureAsync']],
+    ['android', true, ['allowScreenCaptureAsync', 'preventScreenCaptureAsync']],
   ] as const;
 
   it.each(CASES.filter(([platform]) => platform === Platform.OS))(
-    'on %s with isAppLockEnabled %p calls only %s',
-    async (_platform, isAppLockEnabled, expectedName) => {
+    'on %s with isAppLockEnabled %p calls only %j',
+    async (_platform, isAppLockEnabled, expectedNames) => {
       await nativeScreenPrivacy.protectScreen(isAppLockEnabled);
       const calledNames = Object.entries(NATIVE_FUNCTIONS)
         .filter(([, nativeFunction]) => jest.mocked(nativeFunction).mock.calls.length > 0)
         .map(([name]) => name);
-      expect(calledNames).toEqual([expectedName]);
+      expect(calledNames).toEqual(expectedNames);
     },
   );
 });

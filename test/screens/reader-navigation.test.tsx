@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { VOICE_PACKS } from '@/data/voice-packs';
 
 import {
@@ -22,6 +23,7 @@ import {
 import { advanceTime } from './support/render-app';
 import { launchReader, launchReaderWithGenerator } from './support/scenarios';
 
+const getPersonaDots = () => within(screen.getByTestId('persona-row')).getAllByRole(TAB_ROLE);
 const getPersonaHeading = () => screen.getByTestId('persona-name');
 
 describe('paging', () => {
@@ -104,7 +106,7 @@ describe('card that overflows', () => {
 describe('persona row', () => {
   it('is absent for a free user', async () => {
     await launchReader();
-    expect(screen.queryAllByRole('tab')).toEqual([]);
+    expect(screen.queryByTestId('persona-row')).toBeNull();
   });
 
   it('shows the status of each card', async () => {
@@ -113,7 +115,7 @@ describe('persona row', () => {
       { getFault: (callIndex) => faults[callIndex] ?? null },
       { isPro: true },
     );
-    const tabs = screen.getAllByRole('tab');
+    const tabs = getPersonaDots();
     [/ready$/, /unfinished$/, /writing$/, /waiting$/].forEach((statusPattern, index) =>
       expect(tabs[index]).toHaveAccessibleName(statusPattern),
     );
@@ -121,24 +123,24 @@ describe('persona row', () => {
 
   it('jumps to a card and follows a swipe', async () => {
     await launchReader({ isPro: true });
-    await fireEvent.press(screen.getAllByRole('tab')[6]!);
+    await fireEvent.press(getPersonaDots()[6]!);
     expect(getPositionLabel()).toBe('7 of 20');
     await swipeBack();
-    expect(screen.getAllByRole('tab')[5]).toBeSelected();
+    expect(getPersonaDots()[5]).toBeSelected();
   });
 
   it('continues by swipe after a jump back to a card first reached by swipe', async () => {
     await launchReader({ isPro: true });
     await swipeForward();
-    await fireEvent.press(screen.getAllByRole('tab')[6]!);
-    await fireEvent.press(screen.getAllByRole('tab')[1]!);
+    await fireEvent.press(getPersonaDots()[6]!);
+    await fireEvent.press(getPersonaDots()[1]!);
     await swipeForward();
     expect(getPositionLabel()).toBe('3 of 20');
   });
 
   it('mounts only the current card and its neighbours out of 40', async () => {
     await launchReader({ isPro: true, packIds: VOICE_PACKS.map(({ id }) => id) });
-    await fireEvent.press(screen.getAllByRole('tab')[6]!);
+    await fireEvent.press(getPersonaDots()[6]!);
     const cards = screen.getAllByTestId(/^card-/, { includeHiddenElements: true });
     expect(getPositionLabel()).toBe('7 of 40');
     expect(cards.map((card) => card.props.testID)).toEqual(['card-5', 'card-6', 'card-7']);

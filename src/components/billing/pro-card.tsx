@@ -32,7 +32,7 @@ export function ProCard(): ReactNode {
 
   return (
     <SectionCard testID="pro-card" style={{ borderColor: colors.primary }}>
-      <Glow color={colors.primary} centerX={0.85} />
+      <Glow color={colors.primary} centerPercent={85} />
       <View style={styles.content}>
         <View style={styles.header}>
           <View style={styles.title}>

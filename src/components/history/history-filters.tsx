@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/app-text';
+import { AppTextInput } from '@/components/ui/app-text-input';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useIsCompact } from '@/hooks/use-window-size';
-import { applyOpacity, OPACITY } from '@/theme/colors';
 import { ICON_SIZE, RADIUS, SIZE, SPACING } from '@/theme/sizes';
 import { LIMITED_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
 
@@ -40,22 +40,18 @@ function SearchField(): ReactNode {
       ]}
     >
       <Icon name="search" color={colors.onSurfaceVariant} size={ICON_SIZE.medium} />
-      <TextInput
+      <AppTextInput
         aria-label="Search your thoughts"
         placeholder={isCompact ? 'Search' : 'Search your thoughts'}
-        placeholderTextColor={colors.onSurfaceVariant}
-        cursorColor={colors.primary}
-        selectionColor={applyOpacity(colors.primary, OPACITY.accentBorder)}
         value={query}
         onChangeText={setQuery}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
-        autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={[styles.input, { color: colors.onSurface }]}
+        style={styles.input}
       />
       {query !== '' && (
         <IconButton
@@ -138,8 +134,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   toggle: { borderRadius: RADIUS.full },
   toggleContent: { gap: SPACING.xs, paddingHorizontal: SPACING.md },

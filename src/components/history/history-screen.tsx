@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScreenBody } from '@/components/ui/screen';
+import { KeyboardScreen, ScreenBody } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useStores } from '@/hooks/use-app-context';
 import { useAppStore } from '@/hooks/use-app-store';
@@ -69,7 +69,7 @@ export function HistoryScreen(): ReactNode {
   }, [hasRows, history, isReady]);
 
   return (
-    <Screen testID="history-screen">
+    <KeyboardScreen testID="history-screen">
       <ScreenHeader title="History">{hasSubmissions && <DeleteAllButton />}</ScreenHeader>
       {hasSubmissions && <HistoryFilters />}
       <ReadProblemNotice />
@@ -80,7 +80,7 @@ export function HistoryScreen(): ReactNode {
           <HistoryPlaceholder />
         </ScreenBody>
       )}
-    </Screen>
+    </KeyboardScreen>
   );
 }
 

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { PersonaAvatar } from '@/components/personas/persona-avatar';
 import { Icon } from '@/components/ui/icon';
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { getPersona } from '@/lib/persona-lookup';
 import type { Perspective } from '@/lib/submission';
@@ -29,7 +30,7 @@ function PersonaDot({ perspective, isCurrent, onSelect }: PersonaDotProps): Reac
   const color = accents[persona.accent];
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={`${persona.name}, ${STATUS_LABELS[status]}`}
       aria-selected={isCurrent}
       onPress={() => onSelect(order)}

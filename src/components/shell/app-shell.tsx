@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
@@ -28,9 +29,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   }, [isReady]);
 
   if (!isReady) return null;
+  const barContentStyle = theme.dark ? 'light' : 'dark';
   return (
     <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       {launchStatus === 'failed' ? (
         <SettingsErrorScreen />
       ) : (

@@ -5,6 +5,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { SIZE, SPACING } from '@/theme/sizes';
 import { LIMITED_FONT_SCALE } from '@/theme/typography';
@@ -43,7 +44,7 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
           return (
             <Pressable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isActive}
               onPress={() => {

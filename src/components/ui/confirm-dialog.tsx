@@ -9,6 +9,8 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { ModalPortal } from './modal-portal';
 
+const MAX_HEIGHT_RATIO = 0.8;
+
 interface ConfirmDialogProps {
   isOpen: boolean;
   title: string;
@@ -29,7 +31,10 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmDialogProps): ReactNode {
   const { colors } = useAppTheme();
-  const width = Math.min(useWindowDimensions().width - 2 * SPACING.xl, SIZE.maxDialogWidth);
+  const windowSize = useWindowDimensions();
+  const width = Math.min(windowSize.width - 2 * SPACING.xl, SIZE.maxDialogWidth);
+  // In points: on iOS, Paper resolves a percentage against the dialog's own height.
+  const maxHeight = windowSize.height * MAX_HEIGHT_RATIO;
 
   function handleConfirm(): void {
     onClose();
@@ -41,7 +46,7 @@ export function ConfirmDialog({
       <Dialog
         visible={isOpen}
         onDismiss={onClose}
-        style={[styles.dialog, { width, borderColor: colors.outline }]}
+        style={[styles.dialog, { width, maxHeight, borderColor: colors.outline }]}
       >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
@@ -60,7 +65,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     alignSelf: 'center',
     marginHorizontal: 0,
     borderRadius: RADIUS.sheet,

@@ -1,40 +1,21 @@
-import { type ReactNode, useId } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { OPACITY } from '@/theme/colors';
+import { applyOpacity, OPACITY } from '@/theme/colors';
 
-/** A tint that fades from the top of its parent, centred at the fraction `centerX` of its width. */
-export function Glow({ color, centerX = 0.5 }: { color: string; centerX?: number }): ReactNode {
-  const gradientId = useId();
-  return (
-    <Svg
-      aria-hidden
-      viewBox="0 0 1 1"
-      preserveAspectRatio="none"
-      width="100%"
-      height="100%"
-      style={styles.glow}
-    >
-      <Defs>
-        <RadialGradient
-          id={gradientId}
-          gradientUnits="userSpaceOnUse"
-          cx={centerX}
-          cy={0.1}
-          fx={centerX}
-          fy={0.1}
-          r={0.65}
-        >
-          <Stop offset={0} stopColor={color} stopOpacity={OPACITY.tint} />
-          <Stop offset={1} stopColor={color} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Rect width={1} height={1} fill={`url(#${gradientId})`} />
-    </Svg>
-  );
+/** A tint that fades from the top of its parent, centred at `centerPercent` of its width. */
+export function Glow({
+  color,
+  centerPercent = 50,
+}: {
+  color: string;
+  centerPercent?: number;
+}): ReactNode {
+  const colorStops = `${applyOpacity(color, OPACITY.tint)}, ${applyOpacity(color, 0)}`;
+  const backgroundImage = `radial-gradient(ellipse 65% 65% at ${centerPercent}% 10%, ${colorStops})`;
+  return <View style={[styles.glow, { backgroundImage }]} />;
 }
 
 const styles = StyleSheet.create({
-  glow: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  glow: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -7,6 +7,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { InertView } from './inert-view';
@@ -35,6 +36,7 @@ export function ModalPortal({
   const setModalCount = use(SetModalCountContext);
   useEffect(() => {
     if (!isOpen) return undefined;
+    Keyboard.dismiss();
     setModalCount?.((count) => count + 1);
     return () => setModalCount?.((count) => count - 1);
   }, [isOpen, setModalCount]);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -29,6 +30,16 @@ export function Screen({ children, testID }: ScreenProps): ReactNode {
     >
       <View style={styles.column}>{children}</View>
     </View>
+  );
+}
+
+/** A `Screen` that ends at the keyboard's top edge. */
+export function KeyboardScreen(props: ScreenProps): ReactNode {
+  return (
+    // Outermost, because it measures its distance to the keyboard from its parent's top.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Screen {...props} />
+    </KeyboardAvoidingView>
   );
 }
 

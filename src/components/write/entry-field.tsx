@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppTextInput } from '@/components/ui/app-text-input';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { applyOpacity, OPACITY } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/sizes';
 import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
 
@@ -28,7 +28,7 @@ export function EntryField({ minHeight }: { minHeight: number }): ReactNode {
       ]}
     >
       <View style={styles.inputArea}>
-        <TextInput
+        <AppTextInput
           aria-label="Your thought"
           multiline
           value={text}
@@ -36,13 +36,8 @@ export function EntryField({ minHeight }: { minHeight: number }): ReactNode {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           placeholder="Say what happened, and the part you keep replaying…"
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          selectionColor={applyOpacity(colors.primary, OPACITY.accentBorder)}
-          autoComplete="off"
-          importantForAutofill="no"
           maxFontSizeMultiplier={getMaxFontScale('entry')}
-          style={[styles.input, { color: colors.onSurface }]}
+          style={styles.input}
         />
       </View>
       <WordMeter text={text} />
@@ -62,7 +57,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: 0,
     textAlignVertical: 'top',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

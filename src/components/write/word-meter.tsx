@@ -54,7 +54,7 @@ export function WordMeter({ text }: { text: string }): ReactNode {
           variant="captionStrong"
           color={color}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          accessibilityHint={`${formatCount(wordCount, 'word')} written`}
+          aria-label={`${formatCount(wordCount, 'word')} written, use ${WORD_RANGE}`}
           style={styles.counter}
         >
           {`${wordCount} / ${WORD_RANGE}`}

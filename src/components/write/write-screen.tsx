@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { HELP_PROMPT_LABEL, HelpPrompt } from '@/components/crisis/help-prompt';
 import { ModelChip } from '@/components/model/model-chip';
@@ -9,7 +9,7 @@ import { MODEL_STATUS_MESSAGES } from '@/components/model/model-messages';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { Screen } from '@/components/ui/screen';
+import { KeyboardScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-store';
@@ -78,26 +78,23 @@ function WriteActions({ isKeyboardVisible }: { isKeyboardVisible: boolean }): Re
 export function WriteScreen(): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
-    // Outermost, because it measures its distance to the keyboard from its parent's top.
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen testID="write-screen">
-        <ScreenHeader title="Otherwise">
-          <ModelChip />
-        </ScreenHeader>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          contentContainerStyle={styles.content}
-        >
-          {!isKeyboardVisible && <Introduction />}
-          <EntryField
-            minHeight={MIN_FIELD_HEIGHT[isKeyboardVisible ? 'withKeyboard' : 'withoutKeyboard']}
-          />
-          {!isKeyboardVisible && <AudienceRow />}
-        </ScrollView>
-        <WriteActions isKeyboardVisible={isKeyboardVisible} />
-      </Screen>
-    </KeyboardAvoidingView>
+    <KeyboardScreen testID="write-screen">
+      <ScreenHeader title="Otherwise">
+        <ModelChip />
+      </ScreenHeader>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      >
+        {!isKeyboardVisible && <Introduction />}
+        <EntryField
+          minHeight={MIN_FIELD_HEIGHT[isKeyboardVisible ? 'withKeyboard' : 'withoutKeyboard']}
+        />
+        {!isKeyboardVisible && <AudienceRow />}
+      </ScrollView>
+      <WriteActions isKeyboardVisible={isKeyboardVisible} />
+    </KeyboardScreen>
   );
 }
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import type { AppStateStatus } from '@/services/app-lifecycle';
 
 import { createEntryText } from '../../entry-text';
@@ -18,7 +19,7 @@ export async function pressControl(role: string, name: string | RegExp) {
 }
 
 export const pressButton = (name: string | RegExp) => pressControl('button', name);
-export const openTab = (name: 'Write' | 'History' | 'Settings') => pressControl('tab', name);
+export const openTab = (name: 'Write' | 'History' | 'Settings') => pressControl(TAB_ROLE, name);
 
 export async function typeEntry(text: string) {
   await fireEvent.changeText(screen.getByLabelText('Your thought'), text);
