@@ -51,6 +51,12 @@ describe('detectCrisis on explicit statements', () => {
     expect(listMisses(combineWords(wishes, outcomes, CONTINUATIONS))).toEqual([]);
   });
 
+  it('matches a wish to die whose next words resemble a figure of speech', () => {
+    const wishes = ['I want to die', 'I deserve to die', 'I wish I was dead'];
+    const continuations = ['for what I did', 'out here', 'down by the river', 'of shame', 'honest'];
+    expect(listMisses(combineWords(wishes, continuations))).toEqual([]);
+  });
+
   it('matches every inflection of self-injury with each reflexive pronoun', () => {
     const verbs = [
       'cut',
