@@ -7,5 +7,5 @@ module.exports = {
   plugins: [],
   extra: { router: { sitemap: false } },
   experiments: { ...expo.experiments, typedRoutes: false },
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/images/favicon.png') },
 };
