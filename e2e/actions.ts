@@ -27,14 +27,15 @@ export async function submitEntry(page: Page, text: string = SAMPLE_ENTRIES[0]) 
   await tapButton(page, 'Generate');
 }
 
-/** Drags a real touch across the centre of `target`. A negative `y` moves up. */
-export async function swipe(target: Locator, { x = 0, y = 0 }) {
+/** Drags a real touch across, or from, the centre of `target`. A negative `y` moves up. */
+export async function swipe(target: Locator, { x = 0, y = 0, isFromCenter = false }) {
+  const centerProgress = isFromCenter ? 0 : 0.5;
   const page = target.page();
   const box = await target.boundingBox();
   if (!box) throw new Error(`${target} is not visible`);
   const getPoint = (progress: number) => ({
-    x: box.x + box.width / 2 + x * (progress - 0.5),
-    y: box.y + box.height / 2 + y * (progress - 0.5),
+    x: box.x + box.width / 2 + x * (progress - centerProgress),
+    y: box.y + box.height / 2 + y * (progress - centerProgress),
   });
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', {

@@ -4,6 +4,7 @@ import {
   getButton,
   getEntryInput,
   submitEntry,
+  swipe,
   swipeBack,
   swipeForward,
   tapButton,
@@ -79,4 +80,15 @@ test('reaches the unsupported screen from the developer panel', async ({ page })
 
   await expect(page.getByText('Unsupported device')).toBeVisible();
   await expect(getButton(page, 'Generate')).toHaveCount(0);
+});
+
+test('closes a sheet that is dragged down by its header', async ({ page }) => {
+  await openApp(page);
+  await submitEntry(page);
+  await tapButton(page, 'Read your thought in full');
+  const heading = page.getByRole('heading', { name: 'Your thought' });
+  await heading.hover();
+  await swipe(heading, { y: 160, isFromCenter: true });
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -1,5 +1,5 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useRouter } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 
 import { useServices } from '@/hooks/use-app-context';
 import { useAppStore } from '@/hooks/use-app-store';
@@ -21,6 +21,9 @@ export function RootStack(): ReactNode {
   const { dark, colors } = useAppTheme();
   const options = useScreenOptions();
   const homeRoute = useHomeRoute();
+  const router = useRouter();
+  // A new screen renders in interruptible slices, so that streaming and touches are not held up.
+  useEffect(() => router.setTransitionMode('always'), [router]);
   const baseTheme = dark ? DarkTheme : DefaultTheme;
   const navigationColors = { ...baseTheme.colors, background: colors.background };
 
