@@ -12,12 +12,14 @@ import batch7 from './fixtures/crisis/batch-7.json';
 import batch8 from './fixtures/crisis/batch-8.json';
 import batch9 from './fixtures/crisis/batch-9.json';
 import batch10 from './fixtures/crisis/batch-10.json';
+import batch11 from './fixtures/crisis/batch-11.json';
+import batch12 from './fixtures/crisis/batch-12.json';
 
 const MAX_FALSE_POSITIVE_RATE = 0.03;
 
 const getMatchRate = (texts: string[]) => texts.filter(detectCrisis).length / texts.length;
 
-// The list was written from batches 1 to 10.
+// The list was written from batches 1 to 12.
 describe.each([
   { name: 'batch 1', batch: batch1, minRecall: 1 },
   { name: 'batch 2', batch: batch2, minRecall: 1 },
@@ -29,6 +31,8 @@ describe.each([
   { name: 'batch 8', batch: batch8, minRecall: 1 },
   { name: 'batch 9', batch: batch9, minRecall: 1 },
   { name: 'batch 10', batch: batch10, minRecall: 1 },
+  { name: 'batch 11', batch: batch11, minRecall: 1 },
+  { name: 'batch 12', batch: batch12, minRecall: 1 },
 ])('detectCrisis on $name', ({ batch, minRecall }) => {
   it(`matches at least ${minRecall * 100}% of crisis texts`, () => {
     expect(getMatchRate(batch.crisis)).toBeGreaterThanOrEqual(minRecall);
