@@ -14,12 +14,13 @@ import batch9 from './fixtures/crisis/batch-9.json';
 import batch10 from './fixtures/crisis/batch-10.json';
 import batch11 from './fixtures/crisis/batch-11.json';
 import batch12 from './fixtures/crisis/batch-12.json';
+import batch13 from './fixtures/crisis/batch-13.json';
 
 const MAX_FALSE_POSITIVE_RATE = 0.03;
 
 const getMatchRate = (texts: string[]) => texts.filter(detectCrisis).length / texts.length;
 
-// The list was written from batches 1 to 12.
+// The list was written from batches 1 to 12. Batch 13 is held out; its floor is the measured recall.
 describe.each([
   { name: 'batch 1', batch: batch1, minRecall: 1 },
   { name: 'batch 2', batch: batch2, minRecall: 1 },
@@ -33,6 +34,7 @@ describe.each([
   { name: 'batch 10', batch: batch10, minRecall: 1 },
   { name: 'batch 11', batch: batch11, minRecall: 1 },
   { name: 'batch 12', batch: batch12, minRecall: 1 },
+  { name: 'batch 13', batch: batch13, minRecall: 0.945 },
 ])('detectCrisis on $name', ({ batch, minRecall }) => {
   it(`matches at least ${minRecall * 100}% of crisis texts`, () => {
     expect(getMatchRate(batch.crisis)).toBeGreaterThanOrEqual(minRecall);
