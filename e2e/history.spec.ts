@@ -98,3 +98,10 @@ test('loads further pages while scrolling', async ({ page }) => {
     })
     .toBeGreaterThan(100 * 100);
 });
+
+test('marks the matching word in a search result', async ({ page }) => {
+  await openApp(page, { path: '/history', submissionCount: 2 });
+  await page.getByRole('textbox').fill('SIST');
+
+  await expect(page.getByTestId('search-match').filter({ visible: true })).toHaveText(['sister']);
+});

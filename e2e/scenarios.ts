@@ -141,7 +141,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'reader-model-error': {
     setup: { devSettings: { modelFault: 'outOfMemory' } },
     act: submitEntry,
-    expectedText: 'Waiting for the model',
+    expectedText: 'Paused until',
   },
   'reader-streaming': {
     setup: { ...PRO, devSettings: { generatorPace: 'slow' } },

@@ -69,6 +69,11 @@ describe.each(['light', 'dark'])('%s scheme', (scheme) => {
     expect(getLowestContrast([teal], [tint])).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 
+  it('keeps search matches and the dark toast at 4.5:1', () => {
+    const container = parseColor(palette.primaryContainer);
+    expect(getLowestContrast([onSurface], [container])).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
+
   it('keeps labels at 4.5:1 on filled buttons', () => {
     const fills = [primary, error, ACCENTS[scheme].teal].map(parseColor);
     expect(getLowestContrast([onPrimary], fills)).toBeGreaterThanOrEqual(MIN_CONTRAST);

@@ -13,11 +13,11 @@ it.each([
 });
 
 it.each([
-  [0, '0 entries'],
-  [1, '1 entry'],
-  [2, '2 entries'],
+  [0, '0 thoughts'],
+  [1, '1 thought'],
+  [2, '2 thoughts'],
 ])('formats the count %i as %s', (count, expectedText) => {
-  expect(formatCount(count, 'entry', 'entries')).toBe(expectedText);
+  expect(formatCount(count, 'thought')).toBe(expectedText);
 });
 
 it.each([

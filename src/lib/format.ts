@@ -5,8 +5,8 @@ export function formatBytes(byteCount: number): string {
   return `${(Math.ceil(megabyteCount / 100) / 10).toFixed(1)} GB`;
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Joins `items` as "a, b and c". Hermes has no `Intl.ListFormat`. */

@@ -10,7 +10,7 @@ export interface AppTheme extends MD3Theme {
 /** Assigns every Material 3 role, so that no default purple remains. */
 function createColors(scheme: ColorScheme): MD3Theme['colors'] {
   const palette = PALETTES[scheme];
-  const inversePalette = PALETTES[scheme === 'dark' ? 'light' : 'dark'];
+
   const { primary, onPrimary, primaryContainer, surface, onSurface } = palette;
   return {
     ...palette,
@@ -29,9 +29,10 @@ function createColors(scheme: ColorScheme): MD3Theme['colors'] {
     onBackground: onSurface,
     outline: applyOpacity(primary, OPACITY.border),
     outlineVariant: applyOpacity(primary, OPACITY.divider),
-    inverseSurface: onSurface,
-    inverseOnSurface: surface,
-    inversePrimary: inversePalette.primary,
+    // A light snackbar would glare in a dark room.
+    inverseSurface: scheme === 'dark' ? primaryContainer : onSurface,
+    inverseOnSurface: scheme === 'dark' ? onSurface : surface,
+    inversePrimary: PALETTES.dark.primary,
     surfaceDisabled: applyOpacity(onSurface, OPACITY.tint),
     onSurfaceDisabled: applyOpacity(onSurface, OPACITY.accentBorder),
     shadow: '#000000',

@@ -49,6 +49,7 @@ const LIMITED_VARIANTS: TextVariant[] = [
   'headline',
   'title',
   'cardTitle',
+  'section',
   'statement',
 ];
 

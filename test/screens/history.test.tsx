@@ -96,7 +96,7 @@ describe('list', () => {
     await seedHistory(services.storage, { submissionCount: 2 });
     services.storedEntries.set(getSubmissionKeys(services)[0]!, '{');
     await openTab('History');
-    expect(screen.getByText('1 entry could not be opened')).toBeOnTheScreen();
+    expect(screen.getByText('1 thought could not be opened')).toBeOnTheScreen();
     expect(queryHistoryRows()).toEqual([getRow(1)]);
   });
 });

@@ -87,7 +87,7 @@ describe('card state', () => {
 
   it('fails on empty output', async () => {
     await launchReaderWithGenerator({ getText: () => '' });
-    expect(screen.getByText('This voice had nothing to say.')).toBeOnTheScreen();
+    expect(screen.getByText('This voice could not find its words.')).toBeOnTheScreen();
   });
 
   it('withholds unsafe output and offers Retry', async () => {

@@ -48,7 +48,7 @@ describe('catalog', () => {
 
   it('tells a free user that a pack joins the pool', async () => {
     await openStore();
-    expect(screen.getByText(/pool from which your five perspectives are drawn/)).toBeOnTheScreen();
+    expect(screen.getByText(/joins the pool of voices. You still get five/)).toBeOnTheScreen();
   });
 
   it.each(['Terms', 'Privacy'])('links to %s', async (title) => {

@@ -74,8 +74,8 @@ export function ProCard(): ReactNode {
         )}
         <View>
           <AppText variant="footnote" isMuted isCentered>
-            Renews monthly until you cancel in your store account’s subscriptions, at least a day
-            before renewal.
+            Renews monthly until you cancel. Cancel in your store account at least a day before it
+            renews.
           </AppText>
           <LinkRow links={documentLinks} color={colors.onSurfaceVariant} isCentered />
         </View>

@@ -49,7 +49,7 @@ export function StoreScreen(): ReactNode {
         <AppText variant="caption" isMuted style={styles.note}>
           {isPro
             ? 'Pay once, and a pack’s five figures join your personas.'
-            : 'Pay once, and a pack’s five figures join the pool from which your five perspectives are drawn.'}
+            : 'Pay once, and a pack joins the pool of voices. You still get five each time, drawn at random.'}
         </AppText>
         {VOICE_PACKS.map((pack) => (
           <PackCard

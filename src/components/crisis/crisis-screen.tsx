@@ -12,6 +12,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useStores } from '@/hooks/use-app-context';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useLocalHelpline } from '@/hooks/use-help-contact';
 import { useIsCompact } from '@/hooks/use-window-size';
 import { SPACING } from '@/theme/sizes';
 
@@ -25,6 +26,7 @@ export function CrisisScreen(): ReactNode {
   const goBack = useGoBack();
   const { accents, colors } = useAppTheme();
   const isCompact = useIsCompact();
+  const hasLocalHelpline = useLocalHelpline() !== undefined;
   const { request } = useStores();
   const [hasRequest] = useState(() => request.getState().crisisRequest !== null);
   const [openSheet, setOpenSheet] = useState<'helplines' | 'grounding' | null>(null);
@@ -63,7 +65,7 @@ export function CrisisScreen(): ReactNode {
         <ContactButtons />
         <View>
           <Button
-            label="Helplines in other countries"
+            label={hasLocalHelpline ? 'Helplines in other countries' : 'Helplines by country'}
             variant="text"
             color={accents.teal}
             onPress={() => setOpenSheet('helplines')}

@@ -23,7 +23,7 @@ export function HelpScreen({ onBack }: { onBack: () => void }): ReactNode {
           {'You do not have to\nhold this alone.'}
         </AppText>
         <AppText variant="lead" isMuted isCentered style={styles.message}>
-          You need not be in danger to reach out. Someone is ready to listen.
+          You do not have to be in danger to reach out. Someone is ready to listen.
         </AppText>
         <ContactButtons />
         <SectionCard title="One steady minute" icon="wind" color={teal}>

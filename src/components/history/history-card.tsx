@@ -11,6 +11,7 @@ import type { HistoryRow } from '@/lib/history-rows';
 import { getPersona } from '@/lib/persona-lookup';
 import { AVATAR_SIZE, ICON_SIZE, RADIUS, SPACING } from '@/theme/sizes';
 
+import { HighlightedText } from './highlighted-text';
 import { SwipeToDelete } from './swipe-to-delete';
 
 const MAX_AVATAR_COUNT = 5;
@@ -28,7 +29,7 @@ function MatchedPerspective({ match }: { match: NonNullable<HistoryRow['match']>
         </AppText>
       </View>
       <AppText variant="preview" numberOfLines={3}>
-        {match.excerpt}
+        <HighlightedText text={match.excerpt} />
       </AppText>
     </>
   );
@@ -77,7 +78,7 @@ export function HistoryCard({ row, dateLabel, onDelete }: HistoryCardProps): Rea
       >
         {match && <MatchedPerspective match={match} />}
         <AppText variant={match ? 'caption' : 'preview'} isMuted={match !== null}>
-          {preview}
+          <HighlightedText text={preview} />
         </AppText>
         <View style={styles.footer}>
           {!match && (

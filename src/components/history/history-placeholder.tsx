@@ -34,6 +34,17 @@ export function HistoryPlaceholder(): ReactNode {
   const filter = useAppStore('history', (state) => state.filter);
   const loadFirstPage = useAppStore('history', (state) => state.loadFirstPage);
 
+  if (!keepHistory) {
+    return (
+      <MessageView
+        icon="history"
+        title="History is off"
+        description="Nothing you write is kept. You can turn it on in Settings."
+      >
+        <Button label="Open Settings" onPress={() => router.navigate('/settings')} />
+      </MessageView>
+    );
+  }
   if (status === 'loading') return <LoadingRows />;
   if (status === 'failed') {
     return (
@@ -65,15 +76,7 @@ export function HistoryPlaceholder(): ReactNode {
     );
   }
   return (
-    <MessageView
-      icon="history"
-      title="Nothing here yet. Your thoughts stay on this phone."
-      description={
-        keepHistory
-          ? undefined
-          : 'History is off, so nothing is kept. You can turn it on in Settings.'
-      }
-    >
+    <MessageView icon="history" title="Nothing here yet. Your thoughts stay on this phone.">
       <Button label="Write a thought" icon="feather" onPress={() => router.navigate('/')} />
     </MessageView>
   );

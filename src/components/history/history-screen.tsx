@@ -46,8 +46,8 @@ function ReadProblemNotice(): ReactNode {
         />
       ) : (
         <Notice
-          title={`${formatCount(unreadableCount, 'entry', 'entries')} could not be opened`}
-          description="Left as it is on this phone. Delete all removes it too."
+          title={`${formatCount(unreadableCount, 'thought')} could not be opened`}
+          description="Nothing has been deleted, and the rest of your history is fine."
         />
       )}
     </View>

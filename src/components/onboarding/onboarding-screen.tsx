@@ -16,27 +16,28 @@ export function OnboardingScreen(): ReactNode {
   const acceptDisclaimer = (): void => void updateSettings({ disclaimerAccepted: true });
   return (
     <Screen testID="onboarding-screen">
-      <ScreenBody
-        contentStyle={styles.content}
-        footer={<Button label="I understand" onPress={acceptDisclaimer} />}
-      >
-        <BrandHeader />
-        <View style={styles.features}>
-          <FeatureRow
-            icon="lock"
-            title="Your words stay on this phone"
-            description="No account, no tracking. It works in airplane mode."
-          />
-          <FeatureRow icon="sparkle" title="A creative thinking tool" description={DISCLAIMER} />
-          <CrisisLine />
+      <ScreenBody>
+        <View style={styles.content}>
+          <BrandHeader />
+          <View style={styles.features}>
+            <FeatureRow
+              icon="lock"
+              title="Your words stay on this phone"
+              description="No account, no tracking. It works in airplane mode."
+            />
+            <FeatureRow icon="sparkle" title="A creative thinking tool" description={DISCLAIMER} />
+            <CrisisLine />
+          </View>
         </View>
+        {/* After the disclaimer in the scrolling content, so that large text cannot hide it. */}
+        <Button label="I understand" onPress={acceptDisclaimer} />
       </ScreenBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   features: {
     width: '100%',
     maxWidth: SIZE.maxDialogWidth,

@@ -10,9 +10,9 @@ import { AVATAR_SIZE, SPACING } from '@/theme/sizes';
 
 import { PersonaAvatar } from './persona-avatar';
 
-/** Breaks a name at its first space, unless only a short word follows, as in "Sun Tzu". */
+/** Puts a long surname on its own line, or else breaks at the first space. "Sun Tzu" stays whole. */
 function breakName(name: string): string {
-  return name.replace(/ (?=.{4})/, '\n');
+  return name.replace(/ (?=\S{6,}$)| (?=.{4,8}$)/, '\n');
 }
 
 interface PackCardProps {
@@ -55,14 +55,12 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'center',
     rowGap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.md,
   },
   // As wide as its name, so that five fit in a row and large text wraps between figures.
   figure: {
     flexGrow: 1,
-    minWidth: '17%',
-    paddingHorizontal: SPACING.xxs,
+    minWidth: '19%',
     alignItems: 'center',
     gap: SPACING.xs,
   },

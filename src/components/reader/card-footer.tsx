@@ -9,6 +9,13 @@ import type { Perspective } from '@/lib/submission';
 import { SIZE, SPACING } from '@/theme/sizes';
 import { LIMITED_FONT_SCALE } from '@/theme/typography';
 
+const PENDING_HINTS = {
+  preparing: 'Waiting for the model…',
+  loading: 'Waiting for the model…',
+  ready: 'Waiting for its turn…',
+  failed: 'Paused until the model loads',
+};
+
 interface CardFooterProps {
   perspective: Perspective;
   isLast: boolean;
@@ -25,12 +32,11 @@ export function CardFooter({
   const { colors } = useAppTheme();
   const { submissionId, order, status, isBookmarked } = perspective;
   const keepHistory = useAppStore('settings', (state) => state.settings.keepHistory);
-  const isModelReady = useAppStore('model', (state) => state.status === 'ready');
+  const modelStatus = useAppStore('model', (state) => state.status);
   const toggleBookmark = useAppStore('submission', (state) => state.toggleBookmark);
 
   function getHint(): string {
-    if (status === 'pending')
-      return isModelReady ? 'Waiting for its turn…' : 'Waiting for the model…';
+    if (status === 'pending') return PENDING_HINTS[modelStatus];
     if (status === 'generating') return 'Writing…';
     if (hasMoreBelow) return 'Scroll to read on';
     return isLast ? 'Swipe up to finish' : 'Swipe up for the next voice';
@@ -54,7 +60,7 @@ export function CardFooter({
           {getHint()}
         </AppText>
         <AppText variant="footnote" isMuted isCentered maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-          Written by AI
+          {status === 'done' ? 'Written by AI' : 'An AI voice'}
         </AppText>
       </View>
       <IconButton

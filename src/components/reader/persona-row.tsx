@@ -73,7 +73,7 @@ export function PersonaRow({ perspectives, index, onSelect }: PersonaRowProps): 
   const [width, setWidth] = useState(0);
 
   useEffect(() => {
-    const offset = SPACING.md + (index + 0.5) * SIZE.touchTarget - width / 2;
+    const offset = SPACING.lg + (index + 0.5) * SIZE.touchTarget - width / 2;
     if (width > 0)
       listRef.current?.scrollToOffset({ offset: Math.max(0, offset), animated: !isMotionReduced });
   }, [index, isMotionReduced, width]);
@@ -90,7 +90,7 @@ export function PersonaRow({ perspectives, index, onSelect }: PersonaRowProps): 
       getItemLayout={(_data, itemIndex) => ({
         index: itemIndex,
         length: SIZE.touchTarget,
-        offset: SPACING.md + itemIndex * SIZE.touchTarget,
+        offset: SPACING.lg + itemIndex * SIZE.touchTarget,
       })}
       renderItem={({ item }) => (
         <PersonaDot perspective={item} isCurrent={item.order === index} onSelect={onSelect} />
@@ -105,7 +105,7 @@ export function PersonaRow({ perspectives, index, onSelect }: PersonaRowProps): 
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   dot: {
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,

@@ -15,9 +15,9 @@ import type { PagingActions } from './paging-actions';
 
 const FAILURE_MESSAGES: Record<PerspectiveError, string> = {
   timeout: 'This voice took too long to answer.',
-  emptyOutput: 'This voice had nothing to say.',
+  emptyOutput: 'This voice could not find its words.',
   engineError: 'This voice lost its train of thought.',
-  unsafeOutput: 'This take came out wrong, so it was held back.',
+  unsafeOutput: 'This take came out wrong, so it was held back. You did nothing wrong.',
   interrupted: 'This take is unfinished. It was stopped before the voice could answer.',
 };
 
@@ -47,7 +47,7 @@ function StreamingText(): ReactNode {
 
 function Placeholder({ canRetryLoad }: { canRetryLoad: boolean }): ReactNode {
   const hasModelFailed = useAppStore('model', (state) => state.status === 'failed');
-  if (hasModelFailed && canRetryLoad) return <ModelErrorNotice />;
+  if (hasModelFailed && canRetryLoad) return <ModelErrorNotice isEmbedded />;
   return <Skeleton lineWidths={['100%', '92%', '97%', '86%', '52%']} />;
 }
 

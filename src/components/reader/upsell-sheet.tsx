@@ -22,7 +22,9 @@ export function UpsellSheet({
 
   return (
     <Sheet isOpen={isOpen} title="Go back with Pro" onClose={onClose}>
-      <AppText isMuted>Free takes move forward only. Otherwise Pro opens up the rest.</AppText>
+      <AppText isMuted>
+        On the free plan, you read forward only. With Pro, you can go back to any voice.
+      </AppText>
       <ProBenefits />
       <Button label="See Otherwise Pro" icon="crown" onPress={openStore} />
       <Button label="Keep reading" variant="text" onPress={onClose} />

@@ -28,7 +28,7 @@ export function ModelSection(): ReactNode {
     <SectionCard title="On-device model">
       <SectionContent>
         {status === 'failed' ? (
-          <ModelErrorNotice />
+          <ModelErrorNotice isEmbedded />
         ) : (
           <FeatureRow icon="model" {...MODEL_STATUS_MESSAGES[status]} />
         )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { applyOpacity, OPACITY } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/sizes';
+import { ICON_SIZE, RADIUS, SPACING } from '@/theme/sizes';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -14,16 +14,30 @@ interface NoticeProps {
   title: string;
   description: string;
   icon?: IconName;
+  /** Drops the box, for use inside a card. */
+  isEmbedded?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** An inline problem, with what to do about it. */
-export function Notice({ title, description, icon = 'warning', action }: NoticeProps): ReactNode {
+export function Notice({
+  title,
+  description,
+  icon = 'warning',
+  isEmbedded,
+  action,
+}: NoticeProps): ReactNode {
   const { colors } = useAppTheme();
   useAnnouncement(`${title}. ${description}`);
   const borderColor = applyOpacity(colors.error, OPACITY.accentBorder);
   return (
-    <View role="alert" style={[styles.notice, { backgroundColor: colors.surface, borderColor }]}>
+    <View
+      role="alert"
+      style={[
+        styles.notice,
+        !isEmbedded && [styles.box, { backgroundColor: colors.surface, borderColor }],
+      ]}
+    >
       <View style={styles.message}>
         <Icon name={icon} color={colors.error} />
         <View style={styles.text}>
@@ -33,7 +47,14 @@ export function Notice({ title, description, icon = 'warning', action }: NoticeP
           </AppText>
         </View>
       </View>
-      {action && <Button {...action} variant="outlined" isSmall style={styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          variant="outlined"
+          isSmall
+          style={isEmbedded ? styles.embeddedAction : styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -45,11 +66,10 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     gap: SPACING.sm,
-    padding: SPACING.md,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
   },
+  box: { padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.card },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1, gap: SPACING.xxs },
   action: { marginLeft: 'auto' },
+  embeddedAction: { marginLeft: ICON_SIZE.large + SPACING.md },
 });

@@ -29,6 +29,7 @@ const MIN_FIELD_HEIGHT = { withKeyboard: 96, withoutKeyboard: 140 };
 function Introduction(): ReactNode {
   const status = useAppStore('model', (state) => state.status);
   const isCompact = useIsCompact();
+  if (status === 'failed' && isCompact) return <ModelErrorNotice />;
   return (
     <>
       {status === 'failed' ? (
