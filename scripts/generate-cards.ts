@@ -1,4 +1,5 @@
 import type { Persona } from '@/data/personas';
+import { isInProgress } from '@/lib/submission';
 import type { Generator } from '@/services/generator';
 import { createGenerationQueue, type JobState } from '@/stores/generation-queue';
 
@@ -31,7 +32,7 @@ export function generateCards(
             if (text !== '') firstWordTimeMs ??= performance.now();
           },
           onStateChange(state) {
-            if (state.status !== 'done' && state.status !== 'failed') return;
+            if (isInProgress(state)) return;
             resolve({ ...state, persona, firstWordTimeMs, endTimeMs: performance.now() });
           },
         },

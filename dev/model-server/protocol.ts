@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { GeneratorErrorCode } from '@/services/generator';
 
-/** Replaces the app's 60 s: llama.node's Linux x64 build has no AVX2 and needs minutes a card. */
+/** Replaces the app's 60 s: llama.node's Linux x64 build has no AVX2, so it is far slower. */
 export const DEVELOPMENT_TIMEOUT_MS = 600_000;
 
 /** The JSON body of a POST request. */

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { SIZE } from '@/theme/sizes';
 
-/** `compact` is low for its text size, so that ornament gives way. `expanded` is an upright tablet. */
+/** `compact` has a font-scaled height below `compactWindowHeight`. `expanded` is an upright tablet. */
 export type WindowSize = 'compact' | 'regular' | 'expanded';
 
 export function useWindowSize(): WindowSize {

@@ -12,8 +12,8 @@ describe('formatGroup', () => {
     ['2026-03-14T00:00', 'Today'],
     ['2026-03-13T23:59', 'Yesterday'],
     ['2026-03-13T00:00', 'Yesterday'],
-    ['2026-03-12T23:59', 'This week'],
-    ['2026-03-08T00:00', 'This week'],
+    ['2026-03-12T23:59', 'Past week'],
+    ['2026-03-08T00:00', 'Past week'],
     ['2026-03-07T23:59', 'March'],
     ['2025-12-31T23:59', 'December 2025'],
   ])('puts %s under %s', (localTime, expectedGroup) => {

@@ -35,7 +35,7 @@ export function createDateLabels(today: Date, locale?: string): DateLabels {
       const ageInDays = getAgeInDays(date);
       if (ageInDays <= 0) return 'Today';
       if (ageInDays === 1) return 'Yesterday';
-      return ageInDays < 7 ? 'This week' : formatMonth(date);
+      return ageInDays < 7 ? 'Past week' : formatMonth(date);
     },
     formatDate: (date) => (getAgeInDays(date) <= 1 ? timeFormat : dayFormat).format(date),
   };

@@ -28,3 +28,7 @@ it.each([
 ])('formats the list %j as "%s"', (items, expectedText) => {
   expect(formatList(items)).toBe(expectedText);
 });
+
+it('rounds free space down', () => {
+  expect(formatBytes(1_390_000_000, 'down')).toBe('1.3 GB');
+});

@@ -1,8 +1,9 @@
-/** Formats in decimal units, as phones do, rounding up so that "free this much" is enough. */
-export function formatBytes(byteCount: number): string {
-  const megabyteCount = Math.ceil(byteCount / 1e6);
+/** Formats in decimal units, as phones do, rounding a need up and free space down. */
+export function formatBytes(byteCount: number, rounding: 'up' | 'down' = 'up'): string {
+  const round = rounding === 'up' ? Math.ceil : Math.floor;
+  const megabyteCount = round(byteCount / 1e6);
   if (megabyteCount < 1000) return `${megabyteCount} MB`;
-  return `${(Math.ceil(megabyteCount / 100) / 10).toFixed(1)} GB`;
+  return `${(round(megabyteCount / 100) / 10).toFixed(1)} GB`;
 }
 
 export function formatCount(count: number, noun: string): string {

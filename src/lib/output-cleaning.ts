@@ -30,7 +30,7 @@ function listSpeakerLabels(personaName: string): string[] {
   const bareName = personaName.toLowerCase().replace(/^(?:the|your) /, '');
   const personaNames = bareName ? [bareName, `the ${bareName}`, `your ${bareName}`] : [];
   return [...personaNames, ...GENERIC_SPEAKER_NAMES].flatMap((name) =>
-    [':', '\n', ' says:', ' replies:'].map((suffix) => name + suffix),
+    [':', '\n', ' —', ' –', ' -', ' says:', ' replies:'].map((suffix) => name + suffix),
   );
 }
 

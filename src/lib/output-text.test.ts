@@ -19,6 +19,7 @@ describe('getCompletedText', () => {
     ['a name heading', '# The Stoic\n\nBreathe.', 'Breathe.'],
     ['a reported name prefix', 'The Stoic says: Breathe.', 'Breathe.'],
     ['a generic prefix', 'Assistant: Breathe.', 'Breathe.'],
+    ['a name prefix with a dash', 'The Stoic — Breathe.', 'Breathe.'],
     ['a prefix with no reply', 'The Stoic:', ''],
   ])('removes %s', (_description, rawText, expected) => {
     expect(getCompletedText(rawText, OPTIONS)).toBe(expected);

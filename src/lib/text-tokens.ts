@@ -3,7 +3,6 @@ export const SENTENCE_END = '.';
 /** Token for a comma, colon, semicolon or ellipsis. */
 export const CLAUSE_END = ',';
 
-// Explicit ranges instead of Unicode property escapes, which older Hermes versions lack.
 const APOSTROPHES = /['`\u00b4\u02bc\u2018\u2019\u201b\u2032\uff07\uff40]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const TOKEN = /[a-z]+|[0-9]+|[.,]/g;

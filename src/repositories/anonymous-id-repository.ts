@@ -19,7 +19,11 @@ export function createAnonymousIdRepository(
   return {
     getAnonymousId: () =>
       runSerially(async () => {
-        const storedId = await repository.read();
+        const storedId = await repository.read().catch((error: unknown) => {
+          // A corrupt id identifies nothing, and keeping it would block billing permanently.
+          if (error instanceof SyntaxError || error instanceof z.ZodError) return null;
+          throw error;
+        });
         if (storedId !== null) return storedId;
         const anonymousId = createUuid();
         await repository.write(anonymousId);

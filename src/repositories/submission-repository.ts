@@ -59,7 +59,8 @@ export function createSubmissionRepository(storage: KeyValueStorage): Submission
   async function readSeparately(keys: string[]): Promise<(SubmissionRecord | null)[]> {
     const results: (SubmissionRecord | null)[] = [];
     for (const key of keys) results.push(...(await readBatch([key]).catch(() => [null])));
-    if (results.every((record) => record === null)) {
+    // Several keys that all fail mean that storage is down, which a retry may mend.
+    if (keys.length > 1 && results.every((record) => record === null)) {
       throw new Error(`Storage returned no record for ${keys.length} keys`);
     }
     return results;

@@ -50,7 +50,7 @@ export function createInPlaceModelFile(
 export function createCopiedModelFile(model: ModelIdentity, operations: CopyOperations): ModelFile {
   const copyName = getCopyFileName(model);
   const temporaryName = `${copyName}.partial`;
-  const enqueue = createSerialQueue();
+  const runSerially = createSerialQueue();
 
   function hasCompleteFile(name: string): boolean {
     return operations
@@ -99,7 +99,7 @@ export function createCopiedModelFile(model: ModelIdentity, operations: CopyOper
 
   return {
     prepare: () =>
-      enqueue(prepareCopy).catch((error: unknown) => {
+      runSerially(prepareCopy).catch((error: unknown) => {
         throw toGeneratorError(error);
       }),
     getStorage: () => ({ freeBytes: operations.getFreeBytes(), missingBytes: getMissingBytes() }),

@@ -24,6 +24,8 @@ type Catalog =
 interface BillingState {
   catalog: Catalog;
   purchasingProductId: string | null;
+  /** When the store last answered a purchase, which is when its sheet closes. */
+  purchaseEndTime: number;
   isRestoring: boolean;
   loadCatalog(): Promise<void>;
   /** Resolves with whether the product was granted before the timeout. */
@@ -68,7 +70,9 @@ export function createBillingStore({
 
   /** Grants whenever the store confirms, also after the caller has timed out. */
   async function purchaseAndGrant(productId: string): Promise<void> {
-    await billing.purchase(productId);
+    await billing
+      .purchase(productId)
+      .finally(() => store.setState({ purchaseEndTime: Date.now() }));
     ownershipRevision += 1;
     showToast({ code: 'purchaseSucceeded', productId });
     await entitlementsStore.getState().grantProduct(productId);
@@ -84,9 +88,10 @@ export function createBillingStore({
     }
   }
 
-  return createStore<BillingState>((set, get) => ({
+  const store = createStore<BillingState>((set, get) => ({
     catalog: { status: 'loading' },
     purchasingProductId: null,
+    purchaseEndTime: 0,
     isRestoring: false,
     async loadCatalog() {
       const revision = ++catalogRevision;
@@ -131,4 +136,5 @@ export function createBillingStore({
       }
     },
   }));
+  return store;
 }

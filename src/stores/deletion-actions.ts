@@ -17,7 +17,7 @@ export interface DeletionActions {
   /** Resolves with whether the submission was deleted. */
   deleteSubmission(submission: SubmissionIdentity): Promise<boolean>;
   deleteAllSubmissions(): Promise<void>;
-  /** Deletes every submission and the stored draft. Resolves with whether all of it went. */
+  /** Deletes every submission and the stored draft. Resolves with whether every deletion succeeded. */
   deleteStoredText(): Promise<boolean>;
   setKeepHistory(keepHistory: boolean): Promise<void>;
 }

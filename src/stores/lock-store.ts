@@ -10,6 +10,9 @@ import type { ShowToast } from './toast-store';
 /** A system sheet that covers the app for longer than this counts as leaving the app. */
 export const MAX_SYSTEM_SHEET_MS = 5 * 60_000;
 
+/** A return this long after a sheet has ended means that the user left the sheet with Home. */
+export const MAX_RETURN_DELAY_MS = 10_000;
+
 interface LockState {
   isLocked: boolean;
   isAuthenticating: boolean;
@@ -37,6 +40,7 @@ export function createLockStore({
 }: Dependencies): LockStore {
   const isLockEnabled = (): boolean => settingsStore.getState().settings.isAppLockEnabled;
   let previousAppState: AppStateStatus = 'active';
+  let promptEndTime = 0;
   let backgroundPeriod: { startTime: number; isSystemSheet: boolean } | null = null;
 
   return createStore<LockState>((set, get) => {
@@ -44,6 +48,7 @@ export function createLockStore({
       if (get().isAuthenticating) return 'failure';
       set({ isAuthenticating: true });
       const result = await authenticator.authenticate().catch(() => 'failure' as const);
+      promptEndTime = Date.now();
       set({ isAuthenticating: false });
       return result;
     }
@@ -58,11 +63,19 @@ export function createLockStore({
       if (!isSystemSheet && isLockEnabled()) set({ isLocked: true });
     }
 
+    /** Whether the user returns too late from a sheet that covered the app at `startTime`. */
+    function isReturnLate(startTime: number): boolean {
+      const endTime = Math.max(promptEndTime, billingStore.getState().purchaseEndTime);
+      const hasSheetEnded = endTime >= startTime;
+      if (hasSheetEnded && Date.now() - endTime > MAX_RETURN_DELAY_MS) return true;
+      return Date.now() - startTime > MAX_SYSTEM_SHEET_MS;
+    }
+
     function handleForeground(): void {
       if (!backgroundPeriod) return;
       const { startTime, isSystemSheet } = backgroundPeriod;
       backgroundPeriod = null;
-      if (!isSystemSheet || Date.now() - startTime > MAX_SYSTEM_SHEET_MS) get().startLock();
+      if (!isSystemSheet || isReturnLate(startTime)) get().startLock();
     }
 
     return {

@@ -67,6 +67,8 @@ export function createSubmissionStore({
   const runSerially = createSerialQueue();
   /** Incremented by every discard. A read that spans one may have returned a deleted record. */
   let discardCount = 0;
+  /** Limits a run of failed saves to one toast, instead of one for every card. */
+  let failingSubmissionId: string | null = null;
 
   return createStore<SubmissionState>((set, get) => {
     function setRecord(record: SubmissionRecord): void {
@@ -88,7 +90,7 @@ export function createSubmissionStore({
     async function writeRecord(record: SubmissionRecord): Promise<boolean> {
       const isSaved = await isFulfilled(repository.saveRecord(record));
       if (isSaved) historyStore.getState().applySavedRecord(record);
-      else showToast({ code: 'submissionSaveFailed' });
+
       return isSaved;
     }
 
@@ -96,7 +98,11 @@ export function createSubmissionStore({
     function saveRecord(submissionId: string): Promise<boolean> {
       return runSerially(async () => {
         const record = findStorableRecord(submissionId);
-        return record ? writeRecord(record) : true;
+        const isSaved = record ? await writeRecord(record) : true;
+        if (!isSaved && failingSubmissionId !== submissionId)
+          showToast({ code: 'submissionSaveFailed' });
+        failingSubmissionId = isSaved ? null : submissionId;
+        return isSaved;
       });
     }
 
@@ -150,6 +156,7 @@ export function createSubmissionStore({
           const changes = { isBookmarked: !perspective.isBookmarked };
           const isSaved = await writeRecord(updatePerspective(record, order, changes));
           if (isSaved) changePerspective(submissionId, order, changes);
+          else showToast({ code: 'submissionSaveFailed' });
         }),
       async openRecord(submissionId) {
         if (!isHistoryEnabled()) return false;

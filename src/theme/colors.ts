@@ -55,6 +55,7 @@ export const OPACITY = {
   divider: 0.14,
   border: 0.31,
   accentBorder: 0.55,
+  pressed: 0.6,
 } as const;
 
 /** Returns `hexColor` (`#RRGGBB`) with an alpha channel. */

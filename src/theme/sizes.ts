@@ -1,4 +1,4 @@
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { card: 12, sheet: 18, perspective: 22, full: 999 } as const;
 

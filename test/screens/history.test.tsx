@@ -54,7 +54,7 @@ describe('list', () => {
     jest.useFakeTimers({ now });
     await launchHistory(4);
     const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
-    expect(headings).toEqual(['History', 'Today', 'Yesterday', 'This week', monthName]);
+    expect(headings).toEqual(['History', 'Today', 'Yesterday', 'Past week', monthName]);
     expect(queryHistoryRows()).toEqual([0, 1, 2, 3].map(getRow));
   });
 

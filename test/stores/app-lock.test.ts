@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { PRO_PRODUCT_ID } from '@/data/voice-packs';
 import type { AuthenticationResult } from '@/services/authenticator';
-import { MAX_SYSTEM_SHEET_MS } from '@/stores/lock-store';
+import { MAX_RETURN_DELAY_MS, MAX_SYSTEM_SHEET_MS } from '@/stores/lock-store';
 
 import { advanceTime, createApp, installFakeTimers, restartApp } from './app-setup';
 
@@ -28,6 +28,7 @@ async function launchWithLock(isAppLockEnabled = true) {
 async function launchAndUnlock() {
   const app = await launchWithLock();
   await app.answerPrompt('success');
+  await advanceTime(1000);
   return app;
 }
 
@@ -89,7 +90,7 @@ describe('locking', () => {
 describe('a system sheet that Android reports as background', () => {
   async function openPurchaseSheet() {
     const app = await launchAndUnlock();
-    app.billing.mode = 'verySlow';
+    app.billing.purchase = () => new Promise(() => {});
     void app.stores.billing.getState().purchaseProduct(PRO_PRODUCT_ID);
     return app;
   }
@@ -114,6 +115,26 @@ describe('a system sheet that Android reports as background', () => {
     const app = await openPurchaseSheet();
     await app.setAppStates('background');
     await advanceTime(MAX_SYSTEM_SHEET_MS + 1);
+    await app.setAppStates('active');
+    expect(app.isLocked()).toBe(true);
+  });
+
+  it('locks when the user returns long after the purchase has ended', async () => {
+    const app = await launchAndUnlock();
+    app.billing.mode = 'slow';
+    void app.stores.billing.getState().purchaseProduct(PRO_PRODUCT_ID);
+    await app.setAppStates('background');
+    await advanceTime(6 * MAX_RETURN_DELAY_MS);
+    await app.setAppStates('active');
+    expect(app.isLocked()).toBe(true);
+  });
+
+  it('locks when the user returns long after the prompt has ended', async () => {
+    const app = await launchAndUnlock();
+    void app.stores.lock.getState().setLockEnabled(false);
+    await app.setAppStates('background');
+    await app.answerPrompt('failure');
+    await advanceTime(MAX_RETURN_DELAY_MS + 1);
     await app.setAppStates('active');
     expect(app.isLocked()).toBe(true);
   });

@@ -165,6 +165,14 @@ describe('an unreadable record', () => {
     expect(getHistory(app)).toMatchObject({ status: 'ready', unreadableCount: 1 });
   });
 
+  it('is reported when storage rejects its key and it is alone in its batch', async () => {
+    const app = await launchApp();
+    app.storedEntries.set(UNREADABLE_KEY, '');
+    app.failStorageCalls(({ keys }) => keys.includes(UNREADABLE_KEY));
+    await loadFirstPage(app);
+    expect(getHistory(app)).toMatchObject({ status: 'ready', unreadableCount: 1 });
+  });
+
   it('is removed by Delete all', async () => {
     const app = await launchWithRecord('{');
     await app.stores.deletion.deleteAllSubmissions();

@@ -201,6 +201,16 @@ describe('privacy', () => {
     expect(new Set(ids).size).toBe(1);
   });
 
+  it.each(['{', '{"formatVersion":1,"data":7}'])(
+    'replaces the corrupt anonymous id %s',
+    async (json) => {
+      const app = await createApp();
+      app.storedEntries.set('anonymous-id', json);
+      const anonymousId = await app.billing.getAnonymousId();
+      expect(app.storedEntries.get('anonymous-id')).toContain(anonymousId);
+    },
+  );
+
   it('keeps the anonymous id when a read fails', async () => {
     const app = await createApp();
     const anonymousId = await app.billing.getAnonymousId();

@@ -54,6 +54,13 @@ describe('a submission', () => {
     expect(record?.perspectives).toMatchObject(Array(5).fill({ status: 'done' }));
   });
 
+  it('shows one toast when every one of its saves fails', async () => {
+    const app = await launchApp();
+    app.failStorageCalls(isRecordWrite);
+    await app.submitEntry();
+    expect(app.toasts).toEqual([{ code: 'submissionSaveFailed' }]);
+  });
+
   it('stays on screen, with a toast, when it cannot be saved', async () => {
     const app = await launchApp();
     app.failStorageCalls(isRecordWrite);

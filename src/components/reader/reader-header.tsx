@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
 import { splitWords } from '@/lib/word-count';
+import { OPACITY } from '@/theme/colors';
 import { SIZE, SPACING } from '@/theme/sizes';
 import { LIMITED_FONT_SCALE } from '@/theme/typography';
 
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: SPACING.xs,
   },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: OPACITY.pressed },
 });

@@ -11,12 +11,13 @@ import { useAppStore } from '@/hooks/use-app-store';
 import { formatBytes } from '@/lib/format';
 
 function StorageRow(): ReactNode {
-  const { freeBytes } = useServices().modelFile.getStorage();
+  const { freeBytes, missingBytes } = useServices().modelFile.getStorage();
+  const requiredBytes = missingBytes > 0 ? freeBytes + missingBytes : MODEL_MANIFEST.sizeBytes;
   return (
     <FeatureRow
       icon="device"
       title="Storage"
-      description={`The model needs ${formatBytes(MODEL_MANIFEST.sizeBytes)}.\nThis phone has ${formatBytes(freeBytes)} free.`}
+      description={`The model needs ${formatBytes(requiredBytes)}.\nThis phone has ${formatBytes(freeBytes, 'down')} free.`}
     />
   );
 }

@@ -16,7 +16,7 @@ interface GateScreenProps extends Omit<ComponentProps<typeof MessageView>, 'chil
   action: { label: string; onPress: () => void };
 }
 
-/** Stands in front of the navigator, so it shows crisis help in place instead of by route. */
+/** Renders outside the navigator, so it shows crisis help in place instead of by route. */
 function GateScreen({ testID, action, ...message }: GateScreenProps): ReactNode {
   const { accents } = useAppTheme();
   const [isHelpOpen, setIsHelpOpen] = useState(false);

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TAB_ROLE } from '@/components/ui/tab-role';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { OPACITY } from '@/theme/colors';
 import { SIZE, SPACING } from '@/theme/sizes';
 import { LIMITED_FONT_SCALE } from '@/theme/typography';
 
@@ -78,5 +79,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   tab: { flex: 1, alignItems: 'center', gap: SPACING.xxs, paddingVertical: SPACING.sm },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: OPACITY.pressed },
 });

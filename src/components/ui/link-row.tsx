@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { OPACITY } from '@/theme/colors';
 import { SIZE, SPACING } from '@/theme/sizes';
 
 import { AppText } from './app-text';
@@ -46,6 +47,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
   },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: OPACITY.pressed },
   label: { textDecorationLine: 'underline' },
 });
