@@ -26,7 +26,7 @@ export function PurchaseButton({
   );
   const price = catalog.status === 'ready' ? catalog.pricesByProductId[productId] : undefined;
   const isLoading = catalog.status === 'loading';
-  const labelWithoutPrice = isLoading ? 'Loading' : 'Unavailable';
+  const labelWithoutPrice = isLoading ? 'Loading…' : 'Unavailable';
   const label = price === undefined ? labelWithoutPrice : formatLabel(price);
 
   async function purchaseAndLeave(): Promise<void> {
@@ -39,7 +39,7 @@ export function PurchaseButton({
       label={label}
       accessibilityLabel={`${productName}: ${label}`}
       isDisabled={price === undefined}
-      isBusy={isLoading || purchasingProductId === productId}
+      isBusy={purchasingProductId === productId}
       onPress={() => void purchaseAndLeave()}
     />
   );

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { PersonaAvatar } from '@/components/personas/persona-avatar';
@@ -32,6 +32,22 @@ function MatchedPerspective({ match }: { match: NonNullable<HistoryRow['match']>
         <HighlightedText text={match.excerpt} />
       </AppText>
     </>
+  );
+}
+
+const NO_PERSONA_IDS: string[] = [];
+
+function AvatarRow({ personaIds }: { personaIds: string[] }): ReactNode {
+  // The icons are most of a new row's cost, so they follow its text in an interruptible render.
+  const shownIds = useDeferredValue(personaIds, NO_PERSONA_IDS).slice(0, MAX_AVATAR_COUNT);
+  const width = Math.min(personaIds.length, MAX_AVATAR_COUNT) * (AVATAR_SIZE.small + SPACING.xxs);
+  return (
+    <View style={[styles.avatars, { width }]}>
+      {shownIds.map((personaId, index) => (
+        // Keyed by index, so that a recycled row keeps its views.
+        <PersonaAvatar key={index} persona={getPersona(personaId)} size={AVATAR_SIZE.small} />
+      ))}
+    </View>
   );
 }
 
@@ -81,18 +97,7 @@ export function HistoryCard({ row, dateLabel, onDelete }: HistoryCardProps): Rea
           <HighlightedText text={preview} />
         </AppText>
         <View style={styles.footer}>
-          {!match && (
-            <View style={styles.avatars}>
-              {personaIds.slice(0, MAX_AVATAR_COUNT).map((personaId, index) => (
-                // Keyed by index, so that a recycled row keeps its views.
-                <PersonaAvatar
-                  key={index}
-                  persona={getPersona(personaId)}
-                  size={AVATAR_SIZE.small}
-                />
-              ))}
-            </View>
-          )}
+          {!match && <AvatarRow personaIds={personaIds} />}
           <View style={styles.details}>
             {hasBookmark && (
               <Icon name="bookmark" color={colors.primary} size={ICON_SIZE.small} weight="fill" />
@@ -124,7 +129,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  avatars: { flexDirection: 'row', gap: SPACING.xxs },
+  avatars: { height: AVATAR_SIZE.small, flexDirection: 'row', gap: SPACING.xxs },
   details: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   shrink: { flexShrink: 1 },
 });
