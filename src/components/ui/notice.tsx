@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -9,6 +9,9 @@ import { ICON_SIZE, RADIUS, SPACING } from '@/theme/sizes';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
+
+/** The action moves below the message rather than leave it narrower than this. */
+const MIN_MESSAGE_WIDTH = 220;
 
 interface NoticeProps {
   title: string;
@@ -29,6 +32,7 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { colors } = useAppTheme();
   useAnnouncement(`${title}. ${description}`);
+  const { fontScale } = useWindowDimensions();
   const borderColor = applyOpacity(colors.error, OPACITY.accentBorder);
   return (
     <View
@@ -38,7 +42,7 @@ export function Notice({
         !isEmbedded && [styles.box, { backgroundColor: colors.surface, borderColor }],
       ]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} color={colors.error} />
         <View style={styles.text}>
           <AppText variant="label">{title}</AppText>
@@ -68,7 +72,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   box: { padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.card },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: 'row', gap: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1, gap: SPACING.xxs },
   action: { marginLeft: 'auto' },
   embeddedAction: { marginLeft: ICON_SIZE.large + SPACING.md },
