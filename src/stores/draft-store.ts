@@ -18,6 +18,8 @@ interface DraftState {
   setText(text: string): void;
   /** Empties the text on screen. The stored draft stays until `saveDraft`. */
   clearText(): void;
+  /** Takes back the text of a submission whose failed save the user has already been told of. */
+  restoreText(text: string): void;
   saveDraft(): Promise<void>;
   /** Saves now if `text` has unsaved changes, because timers stop in the background. */
   flushDraft(): void;
@@ -67,6 +69,10 @@ export function createDraftStore({
       cancelPauseTimer();
       hasSaveFailed = false;
       set({ text: '' });
+    },
+    restoreText(text) {
+      hasSaveFailed = true;
+      set({ text });
     },
     async saveDraft() {
       if (!selectIsHistoryEnabled(settingsStore.getState())) return;

@@ -63,7 +63,8 @@ export function createRequestStore({
     if (request.kind !== 'draft') return;
     draftStore.getState().clearText();
     // The stored draft is the only durable copy of the text until the submission is saved.
-    if (!(await isSaved) && draftStore.getState().text === '') draftStore.getState().setText(text);
+    if (!(await isSaved) && draftStore.getState().text === '')
+      draftStore.getState().restoreText(text);
     await draftStore.getState().saveDraft();
   }
 

@@ -59,7 +59,7 @@ describe('catalog', () => {
 
   it('disables the buttons until the prices arrive', async () => {
     await openStore({ mode: 'slow' });
-    expect(getButton('Otherwise Pro: Loading')).toBeDisabled();
+    expect(getButton('Otherwise Pro: Loading…')).toBeDisabled();
     await advanceTime(4000);
     expect(getButton(SUBSCRIBE)).toBeEnabled();
   });
