@@ -55,6 +55,12 @@ export async function swipe(target: Locator, { x = 0, y = 0, isFromCenter = fals
   await page.waitForTimeout(TAP_SUPPRESSION_MS);
 }
 
+/** Waits for the address too, because a reload during the history traversal is aborted. */
+export async function closeReader(page: Page) {
+  await tapButton(page, 'Close');
+  await expect(page).not.toHaveURL(/reader/);
+}
+
 export function getPager(page: Page) {
   return page.getByTestId('pager').filter({ visible: true });
 }

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { SAMPLE_ENTRIES } from '../test/sample-history';
 import {
+  closeReader,
   expectPosition,
   getEntryInput,
   openTab,
@@ -20,7 +21,7 @@ const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStor
 test('lists a written thought after a reload', async ({ page }) => {
   await openApp(page);
   await submitEntry(page, SAMPLE_ENTRIES[1]);
-  await tapButton(page, 'Close');
+  await closeReader(page);
   await page.reload();
   await openTab(page, 'History');
 
@@ -49,7 +50,7 @@ test('saves a take and opens it from Saved', async ({ page }) => {
   await tapNextCard(page, 2);
   await waitForCard(page, 2);
   await page.getByRole('checkbox', { name: 'Save this take' }).tap();
-  await tapButton(page, 'Close');
+  await closeReader(page);
   await page.reload();
   await openTab(page, 'History');
   await page.getByRole('checkbox', { name: 'Saved' }).tap();

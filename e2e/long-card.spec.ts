@@ -54,6 +54,17 @@ for (const isLargeText of [false, true]) {
       await expect(page.getByRole('dialog')).toHaveCount(0);
     });
 
+    test('keeps the height of its text area when the hint changes', async ({ page }) => {
+      const scrollView = await openLongCard(page);
+      const { height } = await scrollView.boundingBox();
+      await scrollToEdge(scrollView, 'bottom');
+      await expect(
+        page.getByTestId('card-1').getByText('Swipe up for the next voice'),
+      ).toBeVisible();
+
+      expect((await scrollView.boundingBox()).height).toBeCloseTo(height, 0);
+    });
+
     test('pages on a new swipe once it rests at its end', async ({ page }) => {
       const scrollView = await openLongCard(page);
       await scrollToEdge(scrollView, 'bottom');

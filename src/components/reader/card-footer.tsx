@@ -56,7 +56,15 @@ export function CardFooter({
         )}
       </View>
       <View style={styles.text}>
-        <AppText variant="caption" isMuted isCentered maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        {/* One line: a hint that wrapped would shrink the scroll view, which would change the hint. */}
+        <AppText
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          variant="caption"
+          isMuted
+          isCentered
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {getHint()}
         </AppText>
         <AppText variant="footnote" isMuted isCentered maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
